@@ -1,0 +1,85 @@
+import { hash } from 'node:crypto';
+import sharp from 'sharp';
+import { readEmoji } from './emoji.js';
+
+const WIDTH = 720;
+const HEIGHT = 480;
+const MIRRORED_SUFFIX = ' mirrored';
+// The emoji's SVG filters discard anti-aliasing, so they are rasterised larger and scaled down.
+const SUPERSAMPLING_FACTOR = 2;
+
+// Boxes by emoji count. All lie inside the centre square, which the app crops for thumbnails.
+const LAYOUTS = {
+  1: [{ left: 185, top: 65, size: 350 }],
+  2: [
+    { left: 138, top: 120, size: 305 },
+    { left: 402, top: 48, size: 180 },
+  ],
+};
+
+// There is no yellow or orange one, because faces and hands would blend into it.
+export const GRADIENTS = {
+  sky: ['#DAF3FB', '#A9C3F0'],
+  periwinkle: ['#DAEDFB', '#A9B1EF'],
+  lavender: ['#DEDCFB', '#C4ABF0'],
+  orchid: ['#EBDAFB', '#E4A7EF'],
+  rose: ['#FCE0F0', '#F3AFC0'],
+  lime: ['#F0FBDA', '#B7EBA8'],
+  mint: ['#DCFBDF', '#A7EBCF'],
+  aqua: ['#DAFBF1', '#A5DFEC'],
+};
+
+// No operation is ever repeated, so libvips' cache would only hold memory.
+sharp.cache(false);
+
+function selectGradient(imageSpecifiers) {
+  const gradients = Object.values(GRADIENTS);
+  const digest = hash('sha256', imageSpecifiers.join(), 'buffer');
+  return gradients[digest.readUInt32BE() % gradients.length];
+}
+
+/**
+ * @param {string} imageSpecifier an emoji name, optionally followed by " mirrored".
+ * @returns {Promise<Buffer>} a PNG of the emoji on a transparent square of `size` pixels.
+ */
+export async function renderEmoji(imageSpecifier, size) {
+  const hasSuffix = imageSpecifier.endsWith(MIRRORED_SUFFIX);
+  const name = hasSuffix ? imageSpecifier.slice(0, -MIRRORED_SUFFIX.length) : imageSpecifier;
+  const { body, width, height, isMirrored } = readEmoji(name);
+  const rasterSize = size * SUPERSAMPLING_FACTOR;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${rasterSize}" height="${rasterSize}" viewBox="0 0 ${width} ${height}">${body}</svg>`;
+  // Resizing in the same pipeline would make sharp rasterise the SVG at the final size.
+  const raster = await sharp(Buffer.from(svg)).png().toBuffer();
+  return sharp(raster)
+    .resize(size)
+    .flop(hasSuffix !== isMirrored)
+    .toBuffer();
+}
+
+function drawBackground([startColor, endColor]) {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">
+    <linearGradient id="gradient" x2="1" y2="1">
+      <stop stop-color="${startColor}"/><stop offset="1" stop-color="${endColor}"/>
+    </linearGradient>
+    <rect width="100%" height="100%" fill="url(#gradient)"/>
+  </svg>`;
+  return sharp(Buffer.from(svg));
+}
+
+/**
+ * @param {string[]} imageSpecifiers the main emoji and, optionally, a smaller companion.
+ * @returns {Promise<Buffer>} a 720×480 WebP.
+ */
+export async function renderImage(imageSpecifiers, gradient = selectGradient(imageSpecifiers)) {
+  const boxes = LAYOUTS[imageSpecifiers.length];
+  if (!boxes) throw new Error(`Expected 1 or 2 imageSpecifiers, got ${imageSpecifiers.length}`);
+  const layers = [];
+  for (const [index, { left, top, size }] of boxes.entries()) {
+    layers.push({ input: await renderEmoji(imageSpecifiers[index], size), left, top });
+  }
+  return drawBackground(gradient)
+    .composite(layers)
+    .removeAlpha()
+    .webp({ quality: 85, smartSubsample: true })
+    .toBuffer();
+}
