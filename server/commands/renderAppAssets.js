@@ -2,9 +2,8 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import sharp from 'sharp';
 import { renderAppIcons } from '../src/images/renderAppIcons.js';
-import { GRADIENTS, renderEmoji, renderImage } from '../src/images/renderImage.js';
+import { drawEmoji, GRADIENTS, renderImage } from '../src/images/renderImage.js';
 import { encodeSilence } from '../src/speech/encodeMp3.js';
 import { renderClip } from '../src/speech/renderClip.js';
 
@@ -50,8 +49,8 @@ for (const [name, [imageSpecifiers, gradient]] of Object.entries(ILLUSTRATIONS))
   await writeAsset(`illustrations/${name}.webp`, await renderImage(imageSpecifiers, gradient));
 }
 for (const name of EMOJI_NAMES) {
-  const png = await renderEmoji(name, EMOJI_SIZE);
-  await writeAsset(`emoji/${name}.webp`, await sharp(png).webp({ quality: 90 }).toBuffer());
+  const emoji = drawEmoji(name, EMOJI_SIZE);
+  await writeAsset(`emoji/${name}.webp`, await emoji.webp({ quality: 90 }).toBuffer());
 }
 for (const seconds of SILENCE_SECONDS) {
   await writeAsset(`audio/silence-${seconds}.mp3`, encodeSilence(seconds));

@@ -5,8 +5,6 @@ import { readEmoji } from './emoji.js';
 const WIDTH = 720;
 const HEIGHT = 480;
 const MIRRORED_SUFFIX = ' mirrored';
-// The emoji's SVG filters discard anti-aliasing, so they are rasterised larger and scaled down.
-const SUPERSAMPLING_FACTOR = 2;
 
 // Boxes by emoji count. All lie inside the centre square, which the app crops for thumbnails.
 const LAYOUTS = {
@@ -38,22 +36,21 @@ function selectGradient(imageSpecifiers) {
   return gradients[digest.readUInt32BE() % gradients.length];
 }
 
+/** The emoji's shadow filters multiply alpha by 127, which makes every edge jagged. */
+function restoreAntialiasing(svgBody) {
+  return svgBody.replaceAll(' 0 0 0 127 0"', ' 0 0 0 1 0"');
+}
+
 /**
  * @param {string} imageSpecifier an emoji name, optionally followed by " mirrored".
- * @returns {Promise<Buffer>} a PNG of the emoji on a transparent square of `size` pixels.
+ * @returns {sharp.Sharp} the emoji on a transparent square of `size` pixels.
  */
-export async function renderEmoji(imageSpecifier, size) {
+export function drawEmoji(imageSpecifier, size) {
   const hasSuffix = imageSpecifier.endsWith(MIRRORED_SUFFIX);
   const name = hasSuffix ? imageSpecifier.slice(0, -MIRRORED_SUFFIX.length) : imageSpecifier;
   const { body, width, height, isMirrored } = readEmoji(name);
-  const rasterSize = size * SUPERSAMPLING_FACTOR;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${rasterSize}" height="${rasterSize}" viewBox="0 0 ${width} ${height}">${body}</svg>`;
-  // Resizing in the same pipeline would make sharp rasterise the SVG at the final size.
-  const raster = await sharp(Buffer.from(svg)).png().toBuffer();
-  return sharp(raster)
-    .resize(size)
-    .flop(hasSuffix !== isMirrored)
-    .toBuffer();
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 ${width} ${height}">${restoreAntialiasing(body)}</svg>`;
+  return sharp(Buffer.from(svg)).flop(hasSuffix !== isMirrored);
 }
 
 function drawBackground([startColor, endColor]) {
@@ -75,11 +72,11 @@ export async function renderImage(imageSpecifiers, gradient = selectGradient(ima
   if (!boxes) throw new Error(`Expected 1 or 2 imageSpecifiers, got ${imageSpecifiers.length}`);
   const layers = [];
   for (const [index, { left, top, size }] of boxes.entries()) {
-    layers.push({ input: await renderEmoji(imageSpecifiers[index], size), left, top });
+    layers.push({
+      input: await drawEmoji(imageSpecifiers[index], size).png().toBuffer(),
+      left,
+      top,
+    });
   }
-  return drawBackground(gradient)
-    .composite(layers)
-    .removeAlpha()
-    .webp({ quality: 85, smartSubsample: true })
-    .toBuffer();
+  return drawBackground(gradient).composite(layers).removeAlpha().webp({ quality: 85 }).toBuffer();
 }

@@ -11,6 +11,8 @@ const SPEECH_VERSION = 1;
 const IMAGE_VERSION = 1;
 
 const HASH_LENGTH = 24;
+// sharp runs on libuv's four threads, which response compression and file reads also need.
+const IMAGE_CONCURRENCY = 2;
 
 function hashInput(input) {
   return hash('sha256', input).slice(0, HASH_LENGTH);
@@ -24,8 +26,7 @@ export async function createMediaLibrary({ cacheDirectory, recordingsDirectory }
   const findRecording = loadRecordings(recordingsDirectory);
   const fileCache = createFileCache(cacheDirectory);
   const speechPool = createSpeechPool();
-  // sharp runs on libuv's thread pool, which response compression and file reads also need.
-  const limitImageRenders = pLimit(1);
+  const limitImageRenders = pLimit(IMAGE_CONCURRENCY);
   const spokenTextsByUrl = new Map();
   const imageSpecifiersByUrl = new Map();
 
@@ -61,6 +62,10 @@ export async function createMediaLibrary({ cacheDirectory, recordingsDirectory }
       const url = `/images/${hashInput(`${IMAGE_VERSION}:${imageSpecifiers.join()}`)}.webp`;
       imageSpecifiersByUrl.set(url, imageSpecifiers);
       return url;
+    },
+
+    getSpokenText(audioUrl) {
+      return spokenTextsByUrl.get(audioUrl);
     },
 
     hasRecording(spokenText) {

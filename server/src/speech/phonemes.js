@@ -1,4 +1,4 @@
-const GRAPHEME = /ch|ll|rr|[gq]u(?=[eéií])|^ps|hi(?=[eé])|./g;
+const GRAPHEME = /ch|ll|rr|[gq]u(?=[eéií])|^ps|hi(?=[eé])|hu(?=[aeáé])|./g;
 const VOWEL_LETTER = /^[aeiouáéíóúü]/;
 const FRONT_VOWEL_LETTER = /^[eéií]/;
 const ACCENTED_LETTER = /[áéíóú]/;
@@ -16,6 +16,7 @@ const PHONEMES_BY_GRAPHEME = {
   gu: ['g'],
   h: [],
   hi: ['j\\'],
+  hu: ['u_^'],
   i: ['i'],
   í: ['i'],
   j: ['x'],
@@ -63,7 +64,7 @@ function getSymbols(grapheme, prefix, suffix) {
 /**
  * Converts a lower-case NFC word to Peninsular Spanish phonemes.
  *
- * @returns {{symbol: string, isAccented: boolean}[]} X-SAMPA symbols; glides are still vowels.
+ * @returns {{symbol: string, isAccented: boolean}[]} X-SAMPA symbols, before diphthongs are formed.
  */
 export function convertToPhonemes(word) {
   return [...word.matchAll(GRAPHEME)].flatMap(({ 0: grapheme, index }) => {

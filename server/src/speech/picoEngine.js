@@ -42,7 +42,8 @@ export async function createSynthesizer() {
   const readInt32Result = () => pico.HEAP32[resultPointer / 4];
   const readInt16Result = () => pico.HEAP16[resultPointer / 2];
 
-  callApi('initialize', pico._malloc(SYSTEM_MEMORY_BYTES), SYSTEM_MEMORY_BYTES, resultPointer);
+  const systemMemoryPointer = pico._malloc(SYSTEM_MEMORY_BYTES);
+  callApi('initialize', systemMemoryPointer, SYSTEM_MEMORY_BYTES, resultPointer);
   const system = readInt32Result();
   const voiceName = allocateString('es-ES');
   callApi('createVoiceDefinition', system, voiceName);
@@ -52,9 +53,18 @@ export async function createSynthesizer() {
     callApi('getResourceName', system, readInt32Result(), stringPointer);
     callApi('addResourceToVoiceDefinition', system, voiceName, stringPointer);
   }
+  callApi('newEngine', system, voiceName, resultPointer);
+  const engine = readInt32Result();
+
+  // All of Pico's state is in its system memory. Even a new engine reads what an earlier text left
+  // there, so only restoring this snapshot makes the same markup give the same samples.
+  const snapshot = pico.HEAPU8.slice(
+    systemMemoryPointer,
+    systemMemoryPointer + SYSTEM_MEMORY_BYTES,
+  );
 
   /** Pico only warns about malformed markup or an overlong phrase, and then omits or splits it. */
-  function assertNoWarning(engine) {
+  function assertNoWarning() {
     callApi('getNrEngineWarnings', engine, resultPointer);
     if (readInt32Result() === 0) return;
     // Pico does not terminate the message.
@@ -64,7 +74,7 @@ export async function createSynthesizer() {
     throw new Error(`Pico rejected the markup: ${Buffer.from(bytes)}`);
   }
 
-  function readSamples(engine, samples) {
+  function readSamples(samples) {
     let status;
     do {
       status = callApi(
@@ -79,7 +89,7 @@ export async function createSynthesizer() {
       for (let index = 0; index < readInt16Result() / 2; index += 1) {
         samples.push(pico.HEAP16[start + index] / 32_768);
       }
-      assertNoWarning(engine);
+      assertNoWarning();
     } while (status === PICO_STEP_BUSY);
   }
 
@@ -91,21 +101,15 @@ export async function createSynthesizer() {
       throw new Error(`markup has ${input.length} bytes; the limit is ${MAX_INPUT_BYTES}`);
     }
     pico.HEAPU8.set(input, inputPointer);
+    pico.HEAPU8.set(snapshot, systemMemoryPointer);
 
-    // An engine keeps state between texts, so only a new one gives deterministic output.
-    callApi('newEngine', system, voiceName, resultPointer);
-    const engine = readInt32Result();
-    try {
-      const samples = [];
-      for (let offset = 0; offset < input.length;) {
-        callApi('putTextUtf8', engine, inputPointer + offset, input.length - offset, resultPointer);
-        offset += readInt16Result();
-        readSamples(engine, samples);
-      }
-      return Float32Array.from(samples);
-    } finally {
-      pico.HEAP32[resultPointer / 4] = engine;
-      callApi('disposeEngine', system, resultPointer);
+    const samples = [];
+    let offset = 0;
+    while (offset < input.length) {
+      callApi('putTextUtf8', engine, inputPointer + offset, input.length - offset, resultPointer);
+      offset += readInt16Result();
+      readSamples(samples);
     }
+    return Float32Array.from(samples);
   };
 }

@@ -1,8 +1,9 @@
 import { availableParallelism } from 'node:os';
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
 // Each worker holds its own copy of the engine, so the thread count bounds memory.
-const MAX_THREAD_COUNT = 4;
+const THREAD_COUNT = Math.min(availableParallelism(), 4);
 const IDLE_TIMEOUT_MS = 60_000;
 
 function createWorkers() {
@@ -10,7 +11,7 @@ function createWorkers() {
     filename: new URL('./renderClip.js', import.meta.url).href,
     name: 'renderClip',
     minThreads: 0,
-    maxThreads: Math.min(availableParallelism(), MAX_THREAD_COUNT),
+    maxThreads: THREAD_COUNT,
     idleTimeout: IDLE_TIMEOUT_MS,
   });
 }
@@ -20,6 +21,8 @@ function createWorkers() {
  * after every `recycleClipCount` clips, because WebAssembly memory never shrinks.
  */
 export function createSpeechPool({ recycleClipCount = 2000 } = {}) {
+  // Clips queue here rather than in Piscina, so retired workers have no backlog to finish.
+  const limitRenders = pLimit(THREAD_COUNT);
   let workers = createWorkers();
   let clipCount = 0;
   let retiredWorkersClosed = Promise.resolve();
@@ -30,12 +33,16 @@ export function createSpeechPool({ recycleClipCount = 2000 } = {}) {
     clipCount = 0;
   }
 
+  function runWorker(spokenText) {
+    if (clipCount === recycleClipCount) recycleWorkers();
+    clipCount += 1;
+    return workers.run(spokenText);
+  }
+
   return {
     /** @returns {Promise<Uint8Array>} MP3 bytes. */
     renderClip(spokenText) {
-      if (clipCount === recycleClipCount) recycleWorkers();
-      clipCount += 1;
-      return workers.run(spokenText);
+      return limitRenders(runWorker, spokenText);
     },
 
     async close() {

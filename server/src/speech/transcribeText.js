@@ -17,9 +17,8 @@ const NON_ADVERB = /^(ator|comple|funda|imple|incle|incre|jura|orna|parla|regla|
 
 // Spellings that the rules would convert without an error, but to the wrong sounds.
 const UNSUPPORTED_SPELLINGS = [
-  [/\p{Lu}{2}|^(Dra|Uds?)$/u, 'it is an abbreviation'],
-  [/([bdfghjkmpstvxz])\1|ck|[pt]h|(?<!de)sh/i, 'its spelling is foreign'],
-  [/[bcdfghj-np-tvxz][bcdfghj-np-rtvxz]$/i, 'no Spanish word ends with these letters'],
+  [/\p{Lu}{2}|^(Dra|Uds?|etc|pág|tel)$/u, 'it is an abbreviation'],
+  [/([bdfghjkmpstvxz])\1|ck|[pt]h|(?<!de|tra)sh/i, 'its spelling is foreign'],
   [/^m[eé]xic/i, 'its x is pronounced as j'],
   [/[áéíóú].*[áéíóú]/i, 'it has two accents'],
 ];
