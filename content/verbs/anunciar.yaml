@@ -1,7 +1,7 @@
 infinitive: anunciar
 rank: 170
 publishedAt: 2026-12-14
-image: [loudspeaker, newspaper]
+image: [loudspeaker, party-popper]
 english: [announce, announces, announced, announced, announcing]
 meanings:
   en: [to announce, to advertise]

@@ -1,7 +1,7 @@
 infinitive: encontrarse
 rank: 260
 publishedAt: 2026-12-14
-image: [busts-in-silhouette, round-pushpin]
+image: [people-hugging, bus-stop]
 english: [meet, meets, met, met, meeting]
 meanings:
   en: [to meet, to feel, to be located]

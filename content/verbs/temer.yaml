@@ -1,7 +1,7 @@
 infinitive: temer
 rank: 314
 publishedAt: 2026-12-14
-image: [fearful-face, spider]
+image: [anxious-face-with-sweat, cloud-with-lightning]
 english: [fear, fears, feared, feared, fearing]
 meanings:
   en: [to fear, to be afraid]

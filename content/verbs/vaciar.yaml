@@ -1,7 +1,7 @@
 infinitive: vaciar
 rank: 602
 publishedAt: 2026-12-14
-image: [pouring-liquid, bucket]
+image: [wastebasket, right-arrow-curving-down]
 english: [empty, empties, emptied, emptied, emptying]
 meanings:
   en: [to empty]
