@@ -68,3 +68,7 @@ export function getTenseStructure(tenseId, person) {
     isNegated,
   };
 }
+
+export function isSimpleTense(tenseId) {
+  return STRUCTURES[tenseId].auxiliaries === undefined;
+}

@@ -58,13 +58,17 @@ const phraseSchema = z
 
 const relatedVerbsSchema = z.array(infinitiveSchema).min(1).max(3).default([]);
 
+export const scheduleShape = {
+  rank: z.int().positive(),
+  publishedAt: z.iso.date('must be a date as YYYY-MM-DD'),
+};
+
 export const verbSchema = z
   .strictObject({
     infinitive: infinitiveSchema.refine(isKnownVerb, {
       error: ({ input }) => `the conjugator does not know "${input}"`,
     }),
-    rank: z.int().positive(),
-    publishedAt: z.iso.date('must be a date as YYYY-MM-DD'),
+    ...scheduleShape,
     image: z.array(imageSpecifierSchema).min(1).max(2),
     english: englishSchema,
     englishByTense: z.partialRecord(tenseIdSchema, latinTextSchema).default({}),

@@ -1,0 +1,56 @@
+import { hash } from 'node:crypto';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+import { negotiate } from '@fastify/accept-negotiator';
+import { LRUCache } from 'lru-cache';
+
+const MAX_CACHE_BYTES = 32 * 1024 * 1024;
+// The default quality, 11, takes seconds for the full catalogue.
+const BROTLI_OPTIONS = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 7 } };
+
+const compressBrotli = promisify(zlib.brotliCompress);
+
+const COMPRESSORS = {
+  br: (json) => compressBrotli(json, BROTLI_OPTIONS),
+  gzip: promisify(zlib.gzip),
+};
+const ENCODINGS = Object.keys(COMPRESSORS);
+
+async function buildResponse({ getValue, encoding }) {
+  const json = Buffer.from(JSON.stringify(getValue()));
+  return {
+    body: encoding ? await COMPRESSORS[encoding](json) : json,
+    headers: {
+      'content-type': 'application/json; charset=utf-8',
+      'cache-control': 'no-cache',
+      vary: 'accept-encoding',
+      // Weak, because every encoding of the same JSON shares it.
+      etag: `W/"${hash('sha1', json, 'base64url')}"`,
+      ...(encoding && { 'content-encoding': encoding }),
+    },
+  };
+}
+
+/** Serialises, hashes and compresses each JSON response once, and then replays its bytes. */
+export function createJsonResponseCache() {
+  const responses = new LRUCache({
+    maxSize: MAX_CACHE_BYTES,
+    sizeCalculation: ({ body }) => body.length,
+    fetchMethod: (key, staleResponse, { context }) => buildResponse(context),
+    // A request that awaits an entry still gets it if the entry is evicted meanwhile.
+    ignoreFetchAbort: true,
+  });
+
+  return {
+    /** Sets the headers of `reply` and returns its body. `key` must determine `getValue()`. */
+    async prepareReply(reply, key, getValue) {
+      const encoding = negotiate(reply.request.headers['accept-encoding'], ENCODINGS);
+      const cacheKey = `${encoding} ${key}`;
+      const { headers, body } =
+        responses.get(cacheKey) ??
+        (await responses.fetch(cacheKey, { context: { getValue, encoding } }));
+      reply.headers(headers);
+      return body;
+    },
+  };
+}
