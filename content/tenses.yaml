@@ -31,12 +31,12 @@ preterite:
     ru: Простое прошедшее
   usage:
     en: 'For completed actions in a period that is over: ayer, el año pasado.'
-    bg: 'За завършени действия в отминал период: вчера, миналата година.'
+    bg: 'За завършени действия в отминал период: ayer, el año pasado.'
     de: 'Für abgeschlossene Handlungen in einem beendeten Zeitraum: ayer, el año pasado.'
     fr: Pour une action achevée dans une période révolue (ayer, el año pasado). Très courant à l’oral, contrairement au français.
     it: 'Per azioni concluse in un periodo ormai finito, anche recente: ayer, el año pasado.'
     pt: 'Para ações concluídas em um período que já terminou: ayer, el año pasado.'
-    ru: 'Для завершённых действий в истёкшем периоде: вчера, в прошлом году.'
+    ru: 'Для завершённых действий в истёкшем периоде: ayer, el año pasado.'
 
 imperfect:
   spanishName: Pretérito imperfecto
@@ -113,12 +113,12 @@ presentPerfect:
     ru: Сложное прошедшее
   usage:
     en: 'For experiences, and for past actions in a period that is not over: hoy, este año.'
-    bg: 'За преживявания и за минали действия в период, който още не е свършил: днес, тази година.'
+    bg: 'За преживявания и за минали действия в период, който още не е свършил: hoy, este año.'
     de: 'Für Erfahrungen und für Vergangenes in einem noch andauernden Zeitraum: hoy, este año.'
     fr: 'Pour les expériences et les actions passées dans une période encore en cours : hoy, este año.'
     it: 'Per esperienze e azioni passate in un periodo non ancora finito: hoy, este año.'
     pt: Para experiências e ações concluídas em um período que ainda não terminou (hoy, este año). He hablado equivale a “falei”.
-    ru: 'Для опыта и для завершённых действий в периоде, который ещё не истёк: сегодня, в этом году.'
+    ru: 'Для опыта и для завершённых действий в периоде, который ещё не истёк: hoy, este año.'
 
 nearFuture:
   spanishName: Ir a + infinitivo
@@ -173,12 +173,12 @@ presentSubjunctive:
     ru: Настоящее сослагательное
   usage:
     en: After wishes, doubts and feelings, and after cuando about the future.
-    bg: След изрази за желание, съмнение и чувство, както и след „когато“ за бъдещи действия.
+    bg: След изрази за желание, съмнение и чувство, както и след cuando за бъдещи действия.
     de: Nach Wünschen, Zweifeln und Gefühlen sowie nach cuando mit Bezug auf die Zukunft.
     fr: Après un souhait, un doute ou un sentiment, et après cuando pour parler de l’avenir.
     it: Dopo desideri, dubbi e sentimenti, e dopo cuando riferito al futuro.
     pt: Depois de desejos, dúvidas e sentimentos, e depois de cuando ao falar do futuro.
-    ru: После выражения желания, сомнения или чувства, а также после «когда», если речь о будущем.
+    ru: После выражения желания, сомнения или чувства, а также после cuando, если речь о будущем.
 
 conditional:
   spanishName: Condicional simple
@@ -317,12 +317,12 @@ imperfectSubjunctive:
     ru: Прошедшее сослагательное
   usage:
     en: For past wishes and doubts, and for unreal conditions after si. The -ra and -se endings are both correct.
-    bg: За желания и съмнения в миналото и за нереални условия след „ако“. И двата вида окончания са правилни.
+    bg: За желания и съмнения в миналото и за нереални условия след si. Правилни са и формите на -ra, и тези на -se.
     de: Für Wünsche und Zweifel in der Vergangenheit und irreale Bedingungen nach si. Die Endungen -ra und -se sind beide richtig.
     fr: Pour les souhaits et les doutes au passé, et les conditions irréelles après si. Les formes en -ra et en -se sont correctes.
     it: Per desideri e dubbi al passato e per condizioni irreali dopo si. Le forme in -ra e in -se sono entrambe corrette.
     pt: Para desejos e dúvidas no passado e condições irreais depois de si. As formas em -ra e em -se são corretas.
-    ru: Для желаний и сомнений в прошлом и нереальных условий после «если бы». Оба варианта окончаний правильны.
+    ru: Для желаний и сомнений в прошлом и нереальных условий после si. Правильны формы и на -ra, и на -se.
 
 presentPerfectSubjunctive:
   spanishName: Pretérito perfecto de subjuntivo

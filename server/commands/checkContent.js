@@ -1,6 +1,7 @@
 // Usage: checkContent.js [verb ids...]
 import path from 'node:path';
 import { checkSpelling } from '../src/content/checkSpelling.js';
+import { checkTranscription } from '../src/content/checkTranscription.js';
 import { getVerbFile, getVerbId, listVerbFiles } from '../src/content/contentFiles.js';
 import { formatIssue, readContent } from '../src/content/loadContent.js';
 import { readSettings } from '../src/settings.js';
@@ -12,6 +13,7 @@ const selectedFiles = process.argv.slice(2).map((name) => getVerbFile(getVerbId(
 const { verbs, issues: contentIssues } = readContent(contentDirectory);
 const issues = [
   ...contentIssues,
+  ...checkTranscription(verbs),
   ...(await checkSpelling(verbs, contentDirectory)),
   ...selectedFiles
     .filter((file) => !verbFiles.includes(file))

@@ -29,16 +29,14 @@ function splitWords(text) {
  */
 export async function checkSpelling(verbs, contentDirectory) {
   const spellChecker = await createSpellChecker(contentDirectory);
-  const issues = verbs.flatMap((verb) =>
-    listSpanishTexts(verb).flatMap(({ field, text }) =>
-      splitWords(text)
-        .filter((word) => !spellChecker.spell(word))
-        .map((word) => ({
-          file: verb.file,
-          field,
-          message: `"${word}" is not in the Spanish dictionary; if it is correct, add it to ${ALLOWED_WORDS_FILE}`,
-        })),
-    ),
+  const issues = verbs.flatMap(listSpanishTexts).flatMap(({ file, field, text }) =>
+    splitWords(text)
+      .filter((word) => !spellChecker.spell(word))
+      .map((word) => ({
+        file,
+        field,
+        message: `"${word}" is not in the Spanish dictionary; if it is correct, add it to ${ALLOWED_WORDS_FILE}`,
+      })),
   );
   spellChecker.dispose();
   return issues;

@@ -18,7 +18,7 @@ test('accepts inflected words and common names', async () => {
   assert.deepEqual(await checkSentence('_Hablo_ con Lucía; díselo a tus amigas.'), []);
 });
 
-test('rejects a word that lacks its accent', async () => {
+test('rejects a word with a misplaced accent', async () => {
   const [issue] = await checkSentence('_Hablo_ por telefóno.');
 
   assert.equal(issue.field, 'examples[0].es');

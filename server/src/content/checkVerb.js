@@ -1,6 +1,4 @@
-import { transcribeText } from '../speech/transcribeText.js';
 import { getVerbFile } from './contentFiles.js';
-import { listSpanishTexts } from './spanishTexts.js';
 
 const FREQUENT_RANK_LIMIT = 100;
 const REQUIRED_TENSES = ['present', 'preterite'];
@@ -53,22 +51,9 @@ function* checkExampleTenses({ rank, examples, conjugation }) {
   }
 }
 
-function* checkTranscription(verb) {
-  for (const { field, text } of listSpanishTexts(verb)) {
-    try {
-      transcribeText(text);
-    } catch (error) {
-      yield { field, message: error.message };
-    }
-  }
-}
-
 /** Returns the issues of one verb that has passed the schema and has its `conjugation`. */
 export function checkVerb(verb) {
-  return [
-    ...checkFileName(verb),
-    ...checkExampleForms(verb),
-    ...checkExampleTenses(verb),
-    ...checkTranscription(verb),
-  ].map((issue) => ({ file: verb.file, ...issue }));
+  return [...checkFileName(verb), ...checkExampleForms(verb), ...checkExampleTenses(verb)].map(
+    (issue) => ({ file: verb.file, ...issue }),
+  );
 }

@@ -9,17 +9,20 @@ export const textSchema = z
   .overwrite((text) => text.replace(/\s+/g, ' ').trim())
   .min(1, 'must not be empty');
 
-function rejectScript(scriptName) {
-  const letter = new RegExp(`\\p{Script=${scriptName}}`, 'u');
-  const findWord = (text) => text.split(' ').find((word) => letter.test(word));
-  return textSchema.refine((text) => !letter.test(text), {
-    error: ({ input }) => `"${findWord(input)}" contains ${scriptName} letters`,
+function rejectWords(wordPattern, reason) {
+  return textSchema.refine((text) => !wordPattern.test(text), {
+    error: ({ input }) => `"${input.split(' ').find((word) => wordPattern.test(word))}" ${reason}`,
   });
 }
 
-export const latinTextSchema = rejectScript('Cyrillic');
+export const latinTextSchema = rejectWords(/\p{Script=Cyrillic}/u, 'contains Cyrillic letters');
 
-const cyrillicTextSchema = rejectScript('Latin');
+const cyrillicTextSchema = rejectWords(/\p{Script=Latin}/u, 'contains Latin letters');
+
+const cyrillicTextWithQuotesSchema = rejectWords(
+  /\p{Script=Latin}\p{Script=Cyrillic}|\p{Script=Cyrillic}\p{Script=Latin}/u,
+  'mixes Latin and Cyrillic letters',
+);
 
 /** Returns an object shape with one field per language, each built from that language's text. */
 export function createLanguageShape(createField = (schema) => schema) {
@@ -31,4 +34,9 @@ export function createLanguageShape(createField = (schema) => schema) {
   );
 }
 
-export const translationsSchema = z.strictObject(createLanguageShape());
+/** A note explains Spanish, so it may quote whole Spanish words in any language. */
+export const noteSchema = z.strictObject({
+  ...createLanguageShape(),
+  bg: cyrillicTextWithQuotesSchema,
+  ru: cyrillicTextWithQuotesSchema,
+});

@@ -3,7 +3,12 @@ import { describe, test } from 'node:test';
 import yaml from 'js-yaml';
 import { getVerbId } from './contentFiles.js';
 import { loadContent, readContent } from './loadContent.js';
-import { createContentDirectory, createExample, createVerbFields } from './testContent.js';
+import {
+  TRANSLATIONS,
+  createContentDirectory,
+  createExample,
+  createVerbFields,
+} from './testContent.js';
 
 const hablar = createVerbFields();
 
@@ -46,6 +51,12 @@ test('reads a file with a BOM, CRLF, decomposed accents and stray spaces like a 
   );
 });
 
+test('lets a Russian note quote a Spanish word', () => {
+  const note = { ...TRANSLATIONS, ru: 'Как gustar.' };
+
+  assert.deepEqual(listIssues({ hablar: { ...hablar, note } }), []);
+});
+
 test('spells a verb id in ASCII', () => {
   assert.deepEqual(['reír', 'soñar', 'argüir'].map(getVerbId), ['reir', 'sonyar', 'arguir']);
 });
@@ -74,6 +85,11 @@ describe('reports the file and field of', () => {
       replaceFirstExample({ fr: 't\u0435xte' }),
       'examples[0].fr: "t\u0435xte" contains Cyrillic letters',
     ],
+    [
+      'a word of a note that mixes scripts',
+      { note: { ...TRANSLATIONS, bg: 'т\u0065кст' } },
+      'note.bg: "т\u0065кст" mixes Latin and Cyrillic letters',
+    ],
     ['an unknown tense', replaceFirstExample({ form: 'past yo' }), 'examples[0].form'],
     [
       'a cell that the verb lacks',
@@ -91,8 +107,6 @@ describe('reports the file and field of', () => {
       replaceFirstExample({ es: 'Yo _hablo_le.' }),
       'examples[0].es: marks "hablo", which is only part of a word',
     ],
-    ['a digit', replaceFirstExample({ es: '_Hablo_ 2 idiomas.' }), 'examples[0].es'],
-    ['an abbreviation', replaceFirstExample({ es: '_Hablo_ con el Sr. Gil.' }), 'examples[0].es'],
     [
       'a missing present example',
       replaceFirstExample({ form: 'imperfect yo', es: '_Hablaba_ poco.' }),

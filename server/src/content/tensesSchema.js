@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { TENSE_IDS } from '../conjugation/grammar.js';
-import { latinTextSchema, translationsSchema } from './fieldSchemas.js';
+import { createLanguageShape, latinTextSchema, noteSchema } from './fieldSchemas.js';
 
 const tenseSchema = z.strictObject({
   spanishName: latinTextSchema,
@@ -8,8 +8,8 @@ const tenseSchema = z.strictObject({
   compound: z.boolean().default(false),
   progressive: z.boolean().default(false),
   rare: z.boolean().default(false),
-  name: translationsSchema,
-  usage: translationsSchema,
+  name: z.strictObject(createLanguageShape()),
+  usage: noteSchema,
 });
 
 export const tensesSchema = z

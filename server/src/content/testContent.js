@@ -6,7 +6,7 @@ import yaml from 'js-yaml';
 import { readSettings } from '../settings.js';
 import { TENSES_FILE } from './contentFiles.js';
 
-const TRANSLATIONS = {
+export const TRANSLATIONS = {
   en: 'text',
   bg: 'текст',
   de: 'Text',

@@ -2,12 +2,7 @@ import { z } from 'zod';
 import { PERSONS, PERSONS_BY_KIND, TENSE_IDS } from '../conjugation/grammar.js';
 import { isKnownVerb } from '../conjugation/paradigm.js';
 import { hasEmoji } from '../images/emoji.js';
-import {
-  createLanguageShape,
-  latinTextSchema,
-  textSchema,
-  translationsSchema,
-} from './fieldSchemas.js';
+import { createLanguageShape, latinTextSchema, textSchema, noteSchema } from './fieldSchemas.js';
 
 const MARKED_SENTENCE = /^[^_]*_[^_ ]([^_]*[^_ ])?_[^_]*$/;
 const MODAL_VERB = /^(can|could|may|might|must|shall|should|would)( |$)/;
@@ -74,7 +69,7 @@ export const verbSchema = z
     englishByTense: z.partialRecord(tenseIdSchema, latinTextSchema).default({}),
     kind: z.enum(Object.keys(PERSONS_BY_KIND)).nullable().default(null),
     omitTenses: z.array(tenseIdSchema).default([]),
-    note: translationsSchema.nullable().default(null),
+    note: noteSchema.nullable().default(null),
     meanings: z.strictObject(createLanguageShape((text) => z.array(text).min(1).max(3))),
     reflexive: infinitiveSchema.nullable().default(null),
     synonyms: relatedVerbsSchema,
