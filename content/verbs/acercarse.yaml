@@ -44,7 +44,7 @@ examples:
 phrases:
   - es: acercarse a su fin
     en: to draw to a close
-    bg: наближавам края си
+    bg: приближавам се към края си
     de: sich dem Ende nähern
     fr: toucher à sa fin
     it: volgere al termine

@@ -1,7 +1,7 @@
 infinitive: aclarar
 rank: 350
 publishedAt: 2026-12-14
-image: [flashlight, white-question-mark]
+image: [light-bulb, red-question-mark]
 english: [clarify, clarifies, clarified, clarified, clarifying]
 meanings:
   en: [to clarify, to rinse, to lighten]

@@ -1,10 +1,10 @@
 infinitive: acudir
 rank: 338
 publishedAt: 2026-12-14
-image: [man-running, hospital]
+image: [man-running mirrored, hospital]
 english: [turn up, turns up, turned up, turned up, turning up]
 meanings:
-  en: [to go, to turn up, to turn to]
+  en: [to turn up, to go, to turn to]
   bg: [отивам, явявам се, обръщам се към]
   de: [hingehen, erscheinen, sich wenden an]
   fr: [se rendre, accourir, s’adresser à]

@@ -18,7 +18,7 @@ examples:
   - form: present el
     es: El bebé ya _agarra_ el biberón él solo.
     en: The baby can already hold the bottle by himself.
-    bg: Бебето вече само хваща шишето.
+    bg: Бебето вече държи шишето самичко.
     de: Das Baby hält das Fläschchen schon allein.
     fr: Le bébé tient déjà son biberon tout seul.
     it: Il bimbo afferra già il biberon da solo.

@@ -25,7 +25,7 @@ examples:
     pt: Você economiza muita água se fechar a torneira.
     ru: Ты экономишь много воды, если закрываешь кран.
   - form: preterite el
-    es: Diego _ahorró_ todo el verano para una guitarra.
+    es: Diego _ahorró_ durante todo el verano para una guitarra.
     en: Diego saved up all summer for a guitar.
     bg: Диего цяло лято спестява за китара.
     de: Diego hat den ganzen Sommer für eine Gitarre gespart.
@@ -38,7 +38,7 @@ examples:
     en: We're saving for the deposit on a flat.
     bg: Спестяваме за първоначална вноска за апартамент.
     de: Wir sparen gerade für die Anzahlung auf eine Wohnung.
-    fr: Nous économisons pour l’apport d’un appartement.
+    fr: Nous économisons afin de constituer un apport pour un appartement.
     it: Stiamo risparmiando per l’anticipo di un appartamento.
     pt: Estamos economizando para a entrada de um apartamento.
     ru: Мы копим на первый взнос за квартиру.

@@ -12,7 +12,6 @@ meanings:
   pt: [andar, funcionar]
   ru: [ходить, идти, работать (о механизме)]
 synonyms: [caminar, funcionar]
-antonyms: [pararse]
 examples:
   - form: present tu
     es: _Andas_ demasiado rápido para mí.

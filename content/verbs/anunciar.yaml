@@ -4,13 +4,13 @@ publishedAt: 2026-12-14
 image: [loudspeaker, party-popper]
 english: [announce, announces, announced, announced, announcing]
 meanings:
-  en: [to announce, to advertise]
-  bg: [обявявам, рекламирам]
+  en: [to announce, to advertise, to herald]
+  bg: [обявявам, рекламирам, вещая]
   de: [ankündigen, bekannt geben, werben für]
   fr: [annoncer, faire la publicité de]
   it: [annunciare, pubblicizzare]
   pt: [anunciar]
-  ru: [объявлять, рекламировать]
+  ru: [объявлять, рекламировать, предвещать]
 synonyms: [comunicar, avisar]
 examples:
   - form: present ellos
@@ -43,7 +43,7 @@ examples:
 phrases:
   - es: anunciar a bombo y platillo
     en: to announce with great fanfare
-    bg: обявявам с гръм и трясък
+    bg: обявявам с фанфари
     de: mit großem Tamtam ankündigen
     fr: annoncer en fanfare
     it: annunciare in pompa magna

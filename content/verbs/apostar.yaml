@@ -24,7 +24,7 @@ examples:
     pt: Aposto que o Javier vai se atrasar de novo.
     ru: Спорим, Хавьер опять опоздает.
   - form: preterite nosotros
-    es: _Apostamos_ una cena y la perdimos.
+    es: _Apostamos_ una cena y perdimos.
     en: We bet a dinner and lost.
     bg: Обзаложихме се на една вечеря и загубихме.
     de: Wir haben um ein Abendessen gewettet und verloren.

@@ -18,7 +18,7 @@ examples:
   - form: present tu
     es: Gritando no _arreglas_ nada.
     en: You won't fix anything by shouting.
-    bg: С викане нищо не оправяш.
+    bg: С викане нищо няма да оправиш.
     de: Mit Schreien löst du gar nichts.
     fr: Tu n’arranges rien en criant.
     it: Urlando non risolvi niente.

@@ -9,7 +9,7 @@ meanings:
   de: [versichern, sichern]
   fr: [assurer, garantir]
   it: [assicurare, garantire]
-  pt: [assegurar, garantir, segurar]
+  pt: [assegurar, garantir, pôr no seguro]
   ru: [уверять, обеспечивать, страховать]
 reflexive: asegurarse
 synonyms: [garantizar, afirmar]
@@ -48,7 +48,7 @@ examples:
     de: Wir werden das Haus gegen Feuer und Diebstahl versichern.
     fr: Nous assurerons la maison contre l’incendie et le vol.
     it: Assicureremo la casa contro incendi e furti.
-    pt: Vamos segurar a casa contra incêndio e roubo.
+    pt: Vamos fazer o seguro da casa contra incêndio e roubo.
     ru: Мы застрахуем дом от пожара и кражи.
   - form: presentProgressive ellos
     es: Los marineros _están asegurando_ la carga con cuerdas.

@@ -5,7 +5,7 @@ image: [package, cat]
 english: [fit, fits, fitted, fitted, fitting]
 omitTenses: [presentProgressive, imperfectProgressive, imperative, negativeImperative]
 meanings:
-  en: [to fit, to have room]
+  en: [to fit]
   bg: [побирам се, събирам се]
   de: [hineinpassen, Platz haben]
   fr: [tenir, rentrer]

@@ -11,7 +11,7 @@ meanings:
   it: [calcolare, stimare]
   pt: [calcular, estimar]
   ru: [вычислять, рассчитывать, прикидывать]
-synonyms: [estimar, contar]
+synonyms: [estimar]
 examples:
   - form: present el
     es: La aplicación _calcula_ la ruta más corta.

@@ -7,10 +7,10 @@ meanings:
   en: [to heat, to warm up]
   bg: [загрявам, топля]
   de: [erwärmen, aufwärmen]
-  fr: [chauffer, réchauffer]
+  fr: [chauffer, réchauffer, s’échauffer]
   it: [scaldare, riscaldare]
   pt: [esquentar, aquecer]
-  ru: [греть, разогревать]
+  ru: [греть, разогревать, разминаться]
 reflexive: calentarse
 synonyms: [templar]
 antonyms: [enfriar]

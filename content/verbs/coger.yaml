@@ -25,7 +25,7 @@ examples:
   - form: present yo
     es: _Cojo_ el metro para ir a trabajar.
     en: I take the underground to work.
-    bg: Вземам метрото, за да отида на работа.
+    bg: Ходя на работа с метрото.
     de: Ich nehme die U-Bahn zur Arbeit.
     fr: Je prends le métro pour aller travailler.
     it: Prendo la metro per andare al lavoro.
@@ -43,7 +43,7 @@ examples:
   - form: imperative tu
     es: _Coge_ una chaqueta por si refresca.
     en: Take a jacket in case it gets chilly.
-    bg: Вземи си яке, ако случайно захладнее.
+    bg: Вземи си яке, в случай че захладнее.
     de: Nimm eine Jacke mit, falls es kühl wird.
     fr: Prends une veste au cas où il ferait frais.
     it: Prendi una giacca, nel caso rinfreschi.

@@ -34,7 +34,7 @@ examples:
   - form: presentSubjunctive vosotros
     es: Necesito que _colaboréis_ más en casa.
     en: I need you all to help out more at home.
-    bg: Имам нужда да помагате повече вкъщи.
+    bg: Трябва да ми помагате повече вкъщи.
     de: Ihr müsst mir zu Hause mehr helfen.
     fr: J’ai besoin que vous participiez davantage à la maison.
     it: Ho bisogno che collaboriate di più in casa.

@@ -28,7 +28,7 @@ examples:
     en: My coach competed in the Olympic Games.
     bg: Треньорката ми се е състезавала на Олимпийските игри.
     de: Meine Trainerin ist bei den Olympischen Spielen angetreten.
-    fr: Mon entraîneuse a participé aux Jeux olympiques.
+    fr: Ma coach a participé aux Jeux olympiques.
     it: La mia allenatrice ha gareggiato alle Olimpiadi.
     pt: Minha treinadora competiu nos Jogos Olímpicos.
     ru: Мой тренер выступала на Олимпийских играх.
@@ -36,7 +36,7 @@ examples:
     es: De niños, tu hermano y tú _competíais_ por todo.
     en: As children, you and your brother competed over everything.
     bg: Като деца с брат ти се състезавахте за всичко.
-    de: Als Kinder habt ihr, du und dein Bruder, um alles gewetteifert.
+    de: Du und dein Bruder habt als Kinder um alles gewetteifert.
     fr: Enfants, ton frère et toi rivalisiez en tout.
     it: Da bambini tu e tuo fratello competevate in tutto.
     pt: Quando crianças, você e seu irmão competiam por tudo.

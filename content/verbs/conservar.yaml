@@ -28,7 +28,7 @@ examples:
     es: Los arquitectos _conservaron_ la fachada original.
     en: The architects preserved the original façade.
     bg: Архитектите запазиха оригиналната фасада.
-    de: Die Architekten erhielten die ursprüngliche Fassade.
+    de: Die Architekten bewahrten die ursprüngliche Fassade.
     fr: Les architectes ont conservé la façade d’origine.
     it: Gli architetti hanno conservato la facciata originale.
     pt: Os arquitetos conservaram a fachada original.

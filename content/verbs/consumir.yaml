@@ -36,7 +36,7 @@ examples:
   - form: presentPerfect tu
     es: Ya _has consumido_ todos los datos de tu tarifa.
     en: You've already used up all the data on your plan.
-    bg: Вече си изразходвал всички данни от плана си.
+    bg: Вече си изразходвал всички мобилни данни от плана си.
     de: Du hast schon dein ganzes Datenvolumen verbraucht.
     fr: Tu as déjà consommé toutes les données de ton forfait.
     it: Hai già consumato tutti i dati del tuo piano.

@@ -28,7 +28,7 @@ examples:
     bg: Тичах до спирката, но изпуснах автобуса.
     de: Ich rannte zur Haltestelle, verpasste aber den Bus.
     fr: J’ai couru jusqu’à l’arrêt, mais j’ai raté le bus.
-    it: Ho corso fino alla fermata, ma ho perso l’autobus.
+    it: Sono corso fino alla fermata, ma ho perso l’autobus.
     pt: Corri até o ponto, mas perdi o ônibus.
     ru: Я добежал до остановки, но опоздал на автобус.
   - form: negativeImperative vosotros

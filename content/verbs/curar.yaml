@@ -5,7 +5,7 @@ image: [mending-heart, pill]
 english: [cure, cures, cured, cured, curing]
 meanings:
   en: [to cure, to heal, to treat]
-  bg: [лекувам, излекувам]
+  bg: [лекувам, изцелявам]
   de: [heilen, behandeln]
   fr: [guérir, soigner]
   it: [curare, guarire]

@@ -18,8 +18,8 @@ examples:
     es: _Dicen_ que mañana va a nevar.
     en: They say it's going to snow tomorrow.
     bg: Казват, че утре ще вали сняг.
-    de: Sie sagen, dass es morgen schneien wird.
-    fr: Ils disent qu’il va neiger demain.
+    de: Man sagt, dass es morgen schneien wird.
+    fr: On dit qu’il va neiger demain.
     it: Dicono che domani nevicherà.
     pt: Dizem que amanhã vai nevar.
     ru: Говорят, завтра пойдёт снег.

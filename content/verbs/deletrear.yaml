@@ -20,7 +20,7 @@ examples:
     fr: Tu peux m’épeler ton nom, s’il te plaît ?
     it: Mi fai lo spelling del tuo cognome, per favore?
     pt: Você soletra seu sobrenome para mim, por favor?
-    ru: Продиктуешь мне свою фамилию по буквам, пожалуйста?
+    ru: Ты не продиктуешь мне свою фамилию по буквам?
   - form: preterite el
     es: La alumna _deletreó_ la palabra sin un solo error.
     en: The pupil spelt the word without a single mistake.

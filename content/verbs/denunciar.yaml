@@ -31,7 +31,7 @@ examples:
     fr: Les clients ont porté plainte contre l’agence pour escroquerie.
     it: I clienti hanno denunciato l’agenzia per truffa.
     pt: Os clientes denunciaram a agência por fraude.
-    ru: Клиенты заявили на агентство за мошенничество.
+    ru: Клиенты подали на агентство заявление о мошенничестве.
   - form: presentPerfect tu
     es: ¿Ya _has denunciado_ la pérdida del pasaporte?
     en: Have you reported the loss of your passport yet?

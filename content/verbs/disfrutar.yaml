@@ -26,7 +26,7 @@ examples:
   - form: preterite nosotros
     es: _Disfrutamos_ muchísimo del concierto de anoche.
     en: We really enjoyed last night's concert.
-    bg: Много се насладихме на концерта снощи.
+    bg: Снощният концерт ни достави огромно удоволствие.
     de: Wir haben das Konzert gestern Abend sehr genossen.
     fr: Nous avons beaucoup apprécié le concert d’hier soir.
     it: Ci siamo proprio goduti il concerto di ieri sera.

@@ -7,9 +7,9 @@ meanings:
   en: [to fall asleep, to oversleep]
   bg: [заспивам, успивам се]
   de: [einschlafen, verschlafen]
-  fr: [s’endormir]
-  it: [addormentarsi]
-  pt: [adormecer, pegar no sono]
+  fr: [s’endormir, ne pas se réveiller à temps]
+  it: [addormentarsi, non svegliarsi in tempo]
+  pt: [adormecer, pegar no sono, dormir demais]
   ru: [засыпать, просыпать]
 synonyms: [adormecerse]
 antonyms: [despertarse]
@@ -37,8 +37,8 @@ examples:
     en: I overslept today and missed the train.
     bg: Днес се успах и изпуснах влака.
     de: Heute habe ich verschlafen und den Zug verpasst.
-    fr: Aujourd’hui, je ne me suis pas réveillé et j’ai raté le train.
-    it: Oggi non mi sono svegliato e ho perso il treno.
+    fr: Aujourd’hui, je ne me suis pas réveillé à temps et j’ai raté le train.
+    it: Oggi non mi sono svegliato in tempo e ho perso il treno.
     pt: Hoje dormi demais e perdi o trem.
     ru: Сегодня я проспал и опоздал на поезд.
 phrases:

@@ -11,7 +11,6 @@ meanings:
   it: [farsi la doccia]
   pt: [tomar banho]
   ru: [принимать душ]
-synonyms: [bañarse, lavarse]
 examples:
   - form: present yo
     es: En verano _me ducho_ con agua fría.

@@ -22,7 +22,7 @@ examples:
     fr: Je doute que le magasin ouvre le dimanche.
     it: Dubito che il negozio apra di domenica.
     pt: Duvido que a loja abra aos domingos.
-    ru: Сомневаюсь, что магазин работает в воскресенье.
+    ru: Сомневаюсь, что магазин работает по воскресеньям.
   - form: preterite el
     es: Sara _dudó_ un instante antes de firmar.
     en: Sara hesitated for a moment before signing.
@@ -31,7 +31,7 @@ examples:
     fr: Sara a hésité un instant avant de signer.
     it: Sara ha esitato un attimo prima di firmare.
     pt: Sara hesitou um instante antes de assinar.
-    ru: Сара на миг заколебалась, прежде чем подписать.
+    ru: Сара секунду поколебалась, прежде чем поставить подпись.
   - form: negativeImperative vosotros
     es: _No dudéis_ en llamarme si necesitáis algo.
     en: Don't hesitate to call me if you need anything.

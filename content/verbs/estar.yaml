@@ -83,4 +83,4 @@ phrases:
     fr: être sur le point de
     it: stare per
     pt: estar prestes a
-    ru: вот-вот собираться что-то сделать
+    ru: собираться вот-вот что-то сделать

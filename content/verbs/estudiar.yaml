@@ -11,7 +11,7 @@ meanings:
   it: [studiare]
   pt: [estudar]
   ru: [учиться, изучать]
-synonyms: [aprender, analizar]
+synonyms: [cursar, analizar]
 examples:
   - form: present tu
     es: ¿_Estudias_ mejor en casa o en la biblioteca?
@@ -21,7 +21,7 @@ examples:
     fr: Tu étudies mieux chez toi ou à la bibliothèque ?
     it: Studi meglio a casa o in biblioteca?
     pt: Você estuda melhor em casa ou na biblioteca?
-    ru: Тебе лучше заниматься дома или в библиотеке?
+    ru: Где тебе легче заниматься — дома или в библиотеке?
   - form: preterite el
     es: Mi madre _estudió_ medicina en Salamanca.
     en: My mother studied medicine in Salamanca.

@@ -1,7 +1,7 @@
 infinitive: evitar
 rank: 104
 publishedAt: 2026-12-14
-image: [leftwards-pushing-hand, warning]
+image: [rightwards-pushing-hand, warning]
 english: [avoid, avoids, avoided, avoided, avoiding]
 meanings:
   en: [to avoid, to prevent]

@@ -4,13 +4,13 @@ publishedAt: 2026-12-14
 image: [collision, bomb]
 english: [explode, explodes, exploded, exploded, exploding]
 meanings:
-  en: [to explode, to exploit]
-  bg: [избухвам, експлоатирам]
-  de: [explodieren, ausbeuten]
-  fr: [exploser, exploiter]
-  it: [esplodere, sfruttare]
-  pt: [explodir, explorar]
-  ru: [взрываться, эксплуатировать]
+  en: [to explode, to burst, to exploit]
+  bg: [избухвам, пръскам се, експлоатирам]
+  de: [explodieren, platzen, ausbeuten]
+  fr: [exploser, éclater, exploiter]
+  it: [esplodere, scoppiare, sfruttare]
+  pt: [explodir, estourar, explorar]
+  ru: [взрываться, лопаться, эксплуатировать]
 synonyms: [estallar, reventar]
 examples:
   - form: present ellos

@@ -28,15 +28,15 @@ examples:
     en: I photographed the damage to the car for the insurer.
     bg: Снимах щетите по колата за застрахователя.
     de: Ich habe die Schäden am Auto für die Versicherung fotografiert.
-    fr: J’ai photographié les dégâts de la voiture pour l’assurance.
-    it: Ho fotografato i danni dell’auto per l’assicurazione.
+    fr: J’ai photographié les dégâts sur la voiture pour l’assurance.
+    it: Ho fotografato i danni all’auto per l’assicurazione.
     pt: Fotografei os danos do carro para a seguradora.
     ru: Я сфотографировал повреждения машины для страховой.
   - form: nearFuture nosotros
     es: Esta noche _vamos a fotografiar_ el eclipse.
     en: Tonight we're going to photograph the eclipse.
     bg: Тази нощ ще снимаме затъмнението.
-    de: Heute Nacht werden wir die Finsternis fotografieren.
+    de: Heute Nacht werden wir die Mondfinsternis fotografieren.
     fr: Cette nuit, nous allons photographier l’éclipse.
     it: Stanotte fotograferemo l’eclissi.
     pt: Hoje à noite vamos fotografar o eclipse.

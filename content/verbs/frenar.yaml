@@ -1,7 +1,7 @@
 infinitive: frenar
 rank: 584
 publishedAt: 2026-12-14
-image: [automobile, stop-sign]
+image: [automobile mirrored, stop-sign]
 english: [brake, brakes, braked, braked, braking]
 meanings:
   en: [to brake, to slow down, to curb]
@@ -27,7 +27,7 @@ examples:
     es: _Frené_ para no atropellar a un erizo.
     en: I braked so as not to run over a hedgehog.
     bg: Натиснах спирачката, за да не сгазя един таралеж.
-    de: Ich bremste, um keinen Igel zu überfahren.
+    de: Ich bremste, um einen Igel nicht zu überfahren.
     fr: J’ai freiné pour ne pas écraser un hérisson.
     it: Ho frenato per non investire un riccio.
     pt: Freei para não atropelar um ouriço.

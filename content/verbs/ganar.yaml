@@ -16,14 +16,14 @@ synonyms: [vencer, triunfar]
 antonyms: [perder]
 examples:
   - form: present tu
-    es: ¡Siempre me _ganas_ al ajedrez!
-    en: You always beat me at chess!
-    bg: Винаги ме побеждаваш на шах!
-    de: Du schlägst mich immer im Schach!
-    fr: Tu me bats toujours aux échecs !
-    it: Mi batti sempre a scacchi!
-    pt: Você sempre ganha de mim no xadrez!
-    ru: Ты всегда обыгрываешь меня в шахматы!
+    es: ¡Siempre _ganas_ cuando jugamos al ajedrez!
+    en: You always win when we play chess!
+    bg: Винаги печелиш, когато играем шах!
+    de: Du gewinnst immer, wenn wir Schach spielen!
+    fr: Tu gagnes toujours quand nous jouons aux échecs !
+    it: Vinci sempre quando giochiamo a scacchi!
+    pt: Você sempre ganha quando jogamos xadrez!
+    ru: Ты всегда выигрываешь, когда мы играем в шахматы!
   - form: preterite el
     es: Mi prima _ganó_ un concurso de poesía.
     en: My cousin won a poetry competition.

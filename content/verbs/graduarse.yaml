@@ -41,7 +41,7 @@ examples:
     pt: O que vocês vão fazer quando se formarem?
     ru: Что вы будете делать, когда окончите учёбу?
 phrases:
-  - es: graduarse con honores
+  - es: graduarse con matrícula de honor
     en: to graduate with distinction
     bg: завършвам с отличие
     de: mit Auszeichnung abschließen

@@ -62,8 +62,8 @@ examples:
   - form: presentSubjunctive vosotros
     es: Necesito que _habléis_ un poco más despacio.
     en: I need you all to speak a little more slowly.
-    bg: Имам нужда да говорите малко по-бавно.
-    de: Ihr müsst für mich etwas langsamer sprechen.
+    bg: Трябва да ми говорите малко по-бавно.
+    de: Ihr müsst bitte etwas langsamer sprechen.
     fr: J’ai besoin que vous parliez un peu plus lentement.
     it: Ho bisogno che parliate un po’ più lentamente.
     pt: Preciso que vocês falem um pouco mais devagar.

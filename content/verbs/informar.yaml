@@ -27,7 +27,7 @@ examples:
     es: Nadie me _informó_ del cambio de horario.
     en: Nobody informed me of the timetable change.
     bg: Никой не ме уведоми за промяната в графика.
-    de: Niemand hat mich über die Zeitplanänderung informiert.
+    de: Niemand hat mich über die Änderung des Zeitplans informiert.
     fr: Personne ne m’a informé du changement d’horaire.
     it: Nessuno mi ha informato del cambio di orario.
     pt: Ninguém me informou da mudança de horário.

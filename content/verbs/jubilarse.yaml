@@ -25,7 +25,7 @@ examples:
   - form: preterite ellos
     es: Mis suegros _se jubilaron_ el mismo año.
     en: My in-laws retired in the same year.
-    bg: Свекърът и свекърва ми се пенсионираха в една и съща година.
+    bg: Свекър ми и свекърва ми се пенсионираха в една и съща година.
     de: Meine Schwiegereltern sind im selben Jahr in Rente gegangen.
     fr: Mes beaux-parents ont pris leur retraite la même année.
     it: I miei suoceri sono andati in pensione lo stesso anno.

@@ -31,7 +31,7 @@ examples:
     fr: J’ai mordu dans le nougat et je me suis cassé une dent.
     it: Ho morso il torrone e mi sono rotto un dente.
     pt: Mordi o torrone e quebrei um dente.
-    ru: Я откусил туррон и сломал зуб.
+    ru: Я откусил кусок туррона и сломал зуб.
   - form: presentPerfect ellos
     es: Los cachorros _han mordido_ todas mis zapatillas.
     en: The puppies have chewed all my slippers.

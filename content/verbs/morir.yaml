@@ -45,9 +45,9 @@ examples:
   - form: future nosotros
     es: Todos _moriremos_ algún día, así que disfruta.
     en: We'll all die one day, so enjoy yourself.
-    bg: Всички ще умрем някой ден, така че се наслаждавай.
+    bg: Всички ще умрем някой ден, така че се радвай на живота.
     de: Wir werden alle einmal sterben, also genieß das Leben.
-    fr: Nous mourrons tous un jour, alors profite.
+    fr: Nous mourrons tous un jour, alors profite de la vie.
     it: Moriremo tutti un giorno, quindi goditi la vita.
     pt: Todos vamos morrer um dia, então aproveite.
     ru: Все мы когда-нибудь умрём, так что наслаждайся жизнью.

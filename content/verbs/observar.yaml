@@ -1,7 +1,7 @@
 infinitive: observar
 rank: 158
 publishedAt: 2026-12-14
-image: [telescope, owl]
+image: [telescope mirrored, owl]
 english: [observe, observes, observed, observed, observing]
 meanings:
   en: [to observe, to watch, to notice]

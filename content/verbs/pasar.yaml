@@ -22,7 +22,7 @@ examples:
     fr: Tu me passes le pain, s’il te plaît ?
     it: Mi passi il pane, per favore?
     pt: Você me passa o pão, por favor?
-    ru: Передашь мне хлеб, пожалуйста?
+    ru: Ты не передашь мне хлеб?
   - form: preterite el
     es: Nadie sabe qué _pasó_ aquella noche.
     en: Nobody knows what happened that night.

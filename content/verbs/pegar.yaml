@@ -5,7 +5,7 @@ image: [adhesive-bandage, page-with-curl]
 english: [stick, sticks, stuck, stuck, sticking]
 meanings:
   en: [to stick, to hit, to go with]
-  bg: [лепя, удрям, отивам си с]
+  bg: [лепя, удрям, подхождам]
   de: [kleben, schlagen, passen zu]
   fr: [coller, frapper, aller avec]
   it: [incollare, picchiare, abbinarsi]

@@ -40,7 +40,7 @@ examples:
     fr: Ne rate pas le dernier épisode de la série.
     it: Non perderti l’ultima puntata della serie.
     pt: Não perca o último episódio da série.
-    ru: Не пропусти последнюю серию сериала.
+    ru: Не пропусти последний эпизод сериала.
 phrases:
   - es: tú te lo pierdes
     en: it's your loss

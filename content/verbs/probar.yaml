@@ -26,7 +26,7 @@ examples:
   - form: preterite yo
     es: _Probé_ tres llaves y ninguna abría.
     en: I tried three keys and none of them worked.
-    bg: Пробвах три ключа и никой не отключваше.
+    bg: Пробвах три ключа и нито един не отключваше.
     de: Ich habe drei Schlüssel probiert, und keiner passte.
     fr: J’ai essayé trois clés et aucune n’ouvrait.
     it: Ho provato tre chiavi e nessuna apriva.

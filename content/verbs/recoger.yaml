@@ -12,7 +12,6 @@ meanings:
   pt: [recolher, buscar, arrumar]
   ru: [забирать, собирать, убирать]
 synonyms: [recolectar, ordenar]
-antonyms: [tirar]
 examples:
   - form: present yo
     es: Te _recojo_ en el aeropuerto a las ocho.

@@ -11,7 +11,7 @@ meanings:
   it: [annaffiare, irrigare]
   pt: [regar, irrigar]
   ru: [поливать, орошать]
-synonyms: [irrigar, rociar]
+synonyms: [irrigar]
 examples:
   - form: present el
     es: Mi vecina _riega_ los geranios al anochecer.

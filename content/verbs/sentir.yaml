@@ -43,7 +43,7 @@ examples:
     ru: Было так холодно, что мы не чувствовали пальцев.
   - form: future tu
     es: Solo _sentirás_ un pequeño pinchazo.
-    en: You'll only feel a small prick.
+    en: You'll only feel a slight sting.
     bg: Ще усетиш само леко убождане.
     de: Du wirst nur einen kleinen Pikser spüren.
     fr: Tu ne sentiras qu’une petite piqûre.

@@ -2,7 +2,7 @@ infinitive: soltar
 rank: 452
 publishedAt: 2026-12-14
 image: [hand-with-fingers-splayed, balloon]
-english: [release, releases, released, released, releasing]
+english: [let go, lets go, let go, let go, letting go]
 meanings:
   en: [to let go of, to release]
   bg: [пускам, освобождавам]

@@ -27,12 +27,12 @@ examples:
   - form: preterite el
     es: El camarero _sumó_ mal la cuenta.
     en: The waiter added the bill up wrong.
-    bg: Сервитьорът сбърка сбора на сметката.
+    bg: Сервитьорът пресметна грешно сметката.
     de: Der Kellner hat die Rechnung falsch zusammengezählt.
     fr: Le serveur s’est trompé dans l’addition.
     it: Il cameriere ha sbagliato a fare il conto.
     pt: O garçom somou errado a conta.
-    ru: Официант неправильно посчитал счёт.
+    ru: Официант неправильно подсчитал общую сумму.
   - form: imperative tu
     es: _Suma_ los puntos y dime quién gana.
     en: Add up the points and tell me who's winning.
@@ -41,7 +41,7 @@ examples:
     fr: Additionne les points et dis-moi qui gagne.
     it: Somma i punti e dimmi chi vince.
     pt: Some os pontos e me diga quem está ganhando.
-    ru: Сложи очки и скажи, кто выигрывает.
+    ru: Подсчитай очки и скажи, кто выигрывает.
 phrases:
   - es: sumar fuerzas
     en: to join forces

@@ -2,9 +2,10 @@ infinitive: tardar
 rank: 440
 publishedAt: 2026-12-14
 image: [snail, hourglass-not-done]
-english: [take time, takes time, took time, taken time, taking time]
+english:
+  [take a long time, takes a long time, took a long time, taken a long time, taking a long time]
 meanings:
-  en: [to take (time), to take long]
+  en: [to take (time), to take a long time]
   bg: [отнема ми (време), бавя се]
   de: [brauchen (Zeit), lange brauchen]
   fr: [mettre (du temps), tarder]

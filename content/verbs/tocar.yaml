@@ -7,10 +7,10 @@ meanings:
   en: [to touch, to play (an instrument), to be one's turn]
   bg: [докосвам, свиря, мой ред е]
   de: [berühren, spielen (Instrument), an der Reihe sein]
-  fr: [toucher, jouer (d’un instrument), être le tour de]
+  fr: [toucher, jouer (d’un instrument), être au tour de]
   it: [toccare, suonare]
   pt: [tocar, ser a vez de]
-  ru: [трогать, играть (на инструменте), выпадать (об очереди)]
+  ru: [трогать, играть (на инструменте), подходить (об очереди)]
 synonyms: [palpar, rozar]
 examples:
   - form: present el

@@ -71,7 +71,7 @@ phrases:
   - es: de usar y tirar
     en: disposable
     bg: за еднократна употреба
-    de: zum Wegwerfen
+    de: zum einmaligen Gebrauch
     fr: jetable
     it: usa e getta
     pt: descartável

@@ -10,7 +10,7 @@ meanings:
   fr: [vider]
   it: [svuotare]
   pt: [esvaziar]
-  ru: [опустошать, освобождать]
+  ru: [опорожнять, освобождать]
 reflexive: vaciarse
 synonyms: [desocupar]
 antonyms: [llenar]

@@ -11,6 +11,7 @@ meanings:
   it: [vendere]
   pt: [vender]
   ru: [продавать]
+reflexive: venderse
 antonyms: [comprar]
 examples:
   - form: present vosotros
