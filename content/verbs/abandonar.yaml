@@ -12,7 +12,6 @@ meanings:
   pt: [abandonar, deixar]
   ru: [покидать, бросать]
 synonyms: [dejar, renunciar]
-antonyms: [permanecer]
 examples:
   - form: present ellos
     es: Muchos jóvenes _abandonan_ el campo por falta de trabajo.

@@ -4,9 +4,9 @@ publishedAt: 2026-12-14
 image: [racing-car, tractor]
 english: [overtake, overtakes, overtook, overtaken, overtaking]
 meanings:
-  en: [to overtake, to bring forward]
+  en: [to overtake, to bring forward, to put forward]
   bg: [изпреварвам, премествам по-рано]
-  de: [überholen, vorverlegen]
+  de: [überholen, vorverlegen, vorstellen (Uhr)]
   fr: [doubler, avancer]
   it: [sorpassare, anticipare]
   pt: [ultrapassar, adiantar]

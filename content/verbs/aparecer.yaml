@@ -10,7 +10,7 @@ meanings:
   fr: [apparaître]
   it: [apparire, comparire]
   pt: [aparecer]
-  ru: [появляться, находиться]
+  ru: [появляться, обнаруживаться]
 synonyms: [surgir]
 antonyms: [desaparecer]
 examples:

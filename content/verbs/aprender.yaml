@@ -12,7 +12,6 @@ meanings:
   pt: [aprender]
   ru: [учиться, учить]
 reflexive: aprenderse
-synonyms: [estudiar]
 antonyms: [olvidar]
 examples:
   - form: present ellos

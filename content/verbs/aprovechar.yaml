@@ -1,7 +1,7 @@
 infinitive: aprovechar
 rank: 268
 publishedAt: 2026-12-14
-image: [sailboat, wind-face]
+image: [sailboat, wind-face mirrored]
 english: [take advantage, takes advantage, took advantage, taken advantage, taking advantage]
 meanings:
   en: [to make the most of, to take advantage of]
@@ -26,7 +26,7 @@ examples:
     ru: Я использую дорогу в метро, чтобы почитать.
   - form: preterite el
     es: El gato _aprovechó_ un descuido para escaparse.
-    en: The cat took advantage of a careless moment to escape.
+    en: The cat took advantage of a moment’s inattention to escape.
     bg: Котката се възползва от миг невнимание, за да избяга.
     de: Die Katze nutzte einen unachtsamen Moment zur Flucht.
     fr: Le chat a profité d’un moment d’inattention pour s’enfuir.

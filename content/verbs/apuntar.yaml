@@ -2,7 +2,7 @@ infinitive: apuntar
 rank: 238
 publishedAt: 2026-12-14
 image: [spiral-notepad, pencil]
-english: [take note, takes note, took note, taken note, taking note]
+english: [note down, notes down, noted down, noted down, noting down]
 meanings:
   en: [to note down, to point, to aim]
   bg: [записвам, соча, целя се]

@@ -8,11 +8,11 @@ meanings:
   bg: [паля (двигател), изтръгвам, откъсвам]
   de: [anspringen, starten, ausreißen]
   fr: [démarrer, arracher]
-  it: [mettere in moto, strappare]
+  it: [mettere in moto, partire, strappare]
   pt: [dar a partida, arrancar]
-  ru: [заводиться, вырывать]
+  ru: [заводить, заводиться, вырывать]
 synonyms: [extraer, encender]
-antonyms: [parar, plantar]
+antonyms: [parar]
 examples:
   - form: present el
     es: Con este frío, el coche no _arranca_.

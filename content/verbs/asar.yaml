@@ -12,7 +12,7 @@ meanings:
   pt: [assar, grelhar]
   ru: [жарить, запекать]
 reflexive: asarse
-synonyms: [hornear, tostar]
+synonyms: [hornear]
 examples:
   - form: present ellos
     es: En este mesón _asan_ el cordero con leña.
@@ -20,7 +20,7 @@ examples:
     bg: В тази механа пекат агнешкото на дърва.
     de: In diesem Gasthaus braten sie das Lamm über Holzfeuer.
     fr: Dans cette auberge, ils rôtissent l’agneau au feu de bois.
-    it: In questa locanda arrostiscono l’agnello a legna.
+    it: In questa locanda arrostiscono l’agnello sul fuoco a legna.
     pt: Nesta taberna assam o cordeiro na lenha.
     ru: В этой таверне ягнёнка запекают на дровах.
   - form: preterite nosotros

@@ -27,7 +27,7 @@ examples:
   - form: preterite el
     es: Un portazo nos _asustó_ a medianoche.
     en: A slamming door frightened us at midnight.
-    bg: Затръшване на врата ни стресна в полунощ.
+    bg: Една затръшната врата ни стресна в полунощ.
     de: Eine zuschlagende Tür hat uns um Mitternacht erschreckt.
     fr: Un claquement de porte nous a effrayés à minuit.
     it: Una porta sbattuta ci ha spaventato a mezzanotte.

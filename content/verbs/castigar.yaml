@@ -35,7 +35,7 @@ examples:
   - form: negativeImperative tu
     es: _No castigues_ al niño, ha sido sin querer.
     en: Don’t punish the boy, it was an accident.
-    bg: Не наказвай детето, стана без да иска.
+    bg: Не наказвай детето, не беше нарочно.
     de: Bestraf den Jungen nicht, es war keine Absicht.
     fr: Ne punis pas le petit, il ne l’a pas fait exprès.
     it: Non punire il bambino, non l’ha fatto apposta.

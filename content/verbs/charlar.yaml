@@ -12,7 +12,6 @@ meanings:
   pt: [conversar, bater papo]
   ru: [болтать, беседовать]
 synonyms: [conversar, hablar]
-antonyms: [callar]
 examples:
   - form: present ellos
     es: Las vecinas _charlan_ a la puerta de casa.

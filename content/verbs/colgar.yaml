@@ -11,6 +11,7 @@ meanings:
   it: [appendere, riattaccare]
   pt: [pendurar, desligar (o telefone)]
   ru: [вешать, класть трубку]
+reflexive: colgarse
 synonyms: [suspender, tender]
 antonyms: [descolgar]
 examples:

@@ -39,7 +39,7 @@ examples:
     fr: Conduis doucement, il y a du verglas sur la route.
     it: Guida piano, c’è ghiaccio sulla strada.
     pt: Dirija devagar, que há gelo na estrada.
-    ru: Веди медленно, на дороге гололёд.
+    ru: Веди машину медленно, на дороге гололёд.
 phrases:
   - es: carné de conducir
     en: driving licence

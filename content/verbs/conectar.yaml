@@ -25,14 +25,14 @@ examples:
     pt: Esta linha liga o aeroporto ao centro.
     ru: Эта линия соединяет аэропорт с центром.
   - form: preterite nosotros
-    es: Sara y yo _conectamos_ desde el primer día.
-    en: Sara and I clicked from the first day.
-    bg: Със Сара си допаднахме от първия ден.
-    de: Sara und ich haben uns vom ersten Tag an verstanden.
-    fr: Sara et moi avons accroché dès le premier jour.
-    it: Io e Sara siamo entrati in sintonia dal primo giorno.
-    pt: Sara e eu nos demos bem desde o primeiro dia.
-    ru: Мы с Сарой поладили с первого дня.
+    es: Anoche _conectamos_ el móvil a los altavoces.
+    en: Last night we connected the phone to the speakers.
+    bg: Снощи свързахме телефона с тонколоните.
+    de: Gestern Abend haben wir das Handy mit den Lautsprechern verbunden.
+    fr: Hier soir, nous avons connecté le portable aux enceintes.
+    it: Ieri sera abbiamo collegato il cellulare alle casse.
+    pt: Ontem à noite conectamos o celular às caixas de som.
+    ru: Вчера вечером мы подключили телефон к колонкам.
   - form: presentPerfect tu
     es: ¿_Has conectado_ la impresora al ordenador?
     en: Have you connected the printer to the computer?

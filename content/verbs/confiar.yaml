@@ -11,6 +11,7 @@ meanings:
   it: [fidarsi, affidare]
   pt: [confiar]
   ru: [доверять, вверять]
+reflexive: confiarse
 synonyms: [fiarse]
 antonyms: [desconfiar]
 examples:

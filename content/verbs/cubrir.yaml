@@ -1,7 +1,7 @@
 infinitive: cubrir
 rank: 250
 publishedAt: 2026-12-14
-image: [house, cloud-with-snow]
+image: [snow-capped-mountain, cloud-with-snow]
 english: [cover, covers, covered, covered, covering]
 meanings:
   en: [to cover]
@@ -17,12 +17,12 @@ antonyms: [descubrir, destapar]
 examples:
   - form: present el
     es: La garantía no _cubre_ los golpes.
-    en: The warranty doesn’t cover knocks.
+    en: The warranty doesn’t cover impact damage.
     bg: Гаранцията не покрива щети от удар.
     de: Die Garantie deckt keine Stoßschäden ab.
     fr: La garantie ne couvre pas les chocs.
     it: La garanzia non copre gli urti.
-    pt: A garantia não cobre batidas.
+    pt: A garantia não cobre danos por impacto.
     ru: Гарантия не покрывает повреждения от ударов.
   - form: preterite nosotros
     es: Ayer _cubrimos_ los muebles antes de pintar.

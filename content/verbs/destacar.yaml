@@ -1,7 +1,7 @@
 infinitive: destacar
 rank: 160
 publishedAt: 2026-12-14
-image: [flamingo, glowing-star]
+image: [glowing-star, busts-in-silhouette]
 english: [stand out, stands out, stood out, stood out, standing out]
 meanings:
   en: [to stand out, to highlight]
@@ -36,7 +36,7 @@ examples:
     en: What would you highlight about your last job?
     bg: Какво би откроил от последната си работа?
     de: Was würdest du an deiner letzten Stelle hervorheben?
-    fr: Que soulignerais-tu de ton dernier emploi ?
+    fr: Que mettrais-tu en avant dans ton dernier emploi ?
     it: Che cosa metteresti in evidenza del tuo ultimo lavoro?
     pt: O que você destacaria do seu último emprego?
     ru: Что бы ты выделил в своей последней работе?

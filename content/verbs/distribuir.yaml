@@ -12,7 +12,6 @@ meanings:
   pt: [distribuir]
   ru: [распределять, распространять]
 synonyms: [repartir]
-antonyms: [recoger]
 examples:
   - form: present el
     es: Nuestra cooperativa _distribuye_ aceite por toda Europa.

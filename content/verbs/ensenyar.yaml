@@ -34,7 +34,7 @@ examples:
     ru: Это ты научил меня кататься на велосипеде.
   - form: nearFuture yo
     es: Pasad, os _voy a enseñar_ la casa.
-    en: Come in, I’m going to show you all the house.
+    en: Come in, all of you, I’m going to show you the house.
     bg: Влизайте, ще ви покажа къщата.
     de: Kommt rein, ich zeige euch das Haus.
     fr: Entrez, je vais vous montrer la maison.

@@ -2,7 +2,7 @@ infinitive: extrañar
 rank: 568
 publishedAt: 2026-12-14
 image: [face-with-raised-eyebrow, thought-balloon]
-english: [miss, misses, missed, missed, missing]
+english: [surprise, surprises, surprised, surprised, surprising]
 note:
   en: In Spain it mostly means “to surprise” and works like gustar (me extraña). The sense “to miss” is commoner in Latin America; Spain prefers echar de menos.
   bg: В Испания най-често значи „учудвам“ и се употребява като gustar (me extraña). Значението „липсва ми“ е по-често в Латинска Америка, а в Испания се предпочита echar de menos.
@@ -10,17 +10,17 @@ note:
   fr: En Espagne, il signifie surtout « étonner » et se construit comme gustar (me extraña). Le sens « regretter l’absence de » est plus courant en Amérique latine ; l’Espagne préfère echar de menos.
   it: In Spagna significa soprattutto «stupire» e si costruisce come gustar (me extraña). Il senso di «sentire la mancanza» è più comune in America Latina; in Spagna si preferisce echar de menos.
   pt: Na Espanha, significa sobretudo “causar estranheza” e funciona como gustar (me extraña). O sentido de “sentir falta” é mais comum na América Latina; na Espanha prefere-se echar de menos.
-  ru: В Испании чаще значит «удивлять» и употребляется как gustar (me extraña). Значение «скучать» обычнее в Латинской Америке, а в Испании предпочитают echar de menos.
+  ru: В Испании обычно значит «удивлять» и употребляется как gustar (me extraña). Значение «скучать» чаще встречается в Латинской Америке, а в Испании предпочитают echar de menos.
 meanings:
-  en: [to miss, to surprise]
-  bg: [липсва ми, учудвам]
-  de: [vermissen, wundern]
-  fr: [regretter l’absence de, étonner]
-  it: [sentire la mancanza, stupire]
-  pt: [sentir falta, causar estranheza]
-  ru: [скучать, удивлять]
+  en: [to surprise, to miss]
+  bg: [учудвам, липсва ми]
+  de: [wundern, vermissen]
+  fr: [étonner, regretter l’absence de]
+  it: [stupire, sentire la mancanza]
+  pt: [causar estranheza, sentir falta]
+  ru: [удивлять, скучать]
 reflexive: extrañarse
-synonyms: [añorar, sorprender]
+synonyms: [sorprender, añorar]
 examples:
   - form: present el
     es: Me _extraña_ que Luis no haya llamado.
@@ -41,14 +41,14 @@ examples:
     pt: Na primeira noite, senti falta da minha cama.
     ru: В первую ночь мне не хватало моей кровати.
   - form: imperfect ellos
-    es: Lejos de casa, los marineros _extrañaban_ a sus familias.
-    en: Far from home, the sailors missed their families.
-    bg: Далеч от дома моряците тъгуваха за семействата си.
-    de: Fern der Heimat vermissten die Seeleute ihre Familien.
-    fr: Loin de chez eux, les marins s’ennuyaient de leur famille.
-    it: Lontano da casa, i marinai sentivano la mancanza delle loro famiglie.
-    pt: Longe de casa, os marinheiros sentiam falta da família.
-    ru: Вдали от дома моряки скучали по своим семьям.
+    es: A nadie le _extrañaban_ ya sus excusas.
+    en: His excuses no longer surprised anyone.
+    bg: Оправданията му вече не учудваха никого.
+    de: Seine Ausreden wunderten niemanden mehr.
+    fr: Ses excuses n’étonnaient plus personne.
+    it: Le sue scuse non stupivano più nessuno.
+    pt: As desculpas dele já não causavam estranheza a ninguém.
+    ru: Его отговорки уже никого не удивляли.
 phrases:
   - es: no es de extrañar
     en: it’s no wonder

@@ -5,12 +5,12 @@ image: [baggage-claim, ticket]
 english: [check in, checks in, checked in, checked in, checking in]
 meanings:
   en: [to check in (luggage), to invoice, to turn over]
-  bg: [чекирам (багаж), фактурирам]
+  bg: [чекирам (багаж), фактурирам, имам оборот]
   de: [aufgeben (Gepäck), in Rechnung stellen, umsetzen]
-  fr: [enregistrer (des bagages), facturer]
+  fr: [enregistrer (des bagages), facturer, réaliser un chiffre d’affaires]
   it: [imbarcare (i bagagli), fatturare]
   pt: [despachar (bagagem), faturar]
-  ru: [сдавать в багаж, выставлять счёт]
+  ru: [сдавать в багаж, выставлять счёт, иметь оборот]
 examples:
   - form: present el
     es: La empresa _factura_ dos millones al año.

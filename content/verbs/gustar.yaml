@@ -2,7 +2,7 @@ infinitive: gustar
 rank: 58
 publishedAt: 2026-12-14
 image: [thumbs-up, ice-cream]
-english: [be pleasing, is pleasing, was pleasing, been pleasing, being pleasing]
+english: [be pleasing, is pleasing, was pleasing, been pleasing, pleasing]
 kind: gustar
 note:
   en: The thing liked is the subject, so the verb agrees with it (me gusta el mar, me gustan los gatos). The person who likes it is shown by me, te, le, nos, os or les.
@@ -44,7 +44,7 @@ examples:
   - form: imperfect tu
     es: En la universidad ya me _gustabas_.
     en: I already fancied you at university.
-    bg: Харесваше ми още в университета.
+    bg: Ти ми харесваше още в университета.
     de: Du hast mir schon an der Uni gefallen.
     fr: À la fac, tu me plaisais déjà.
     it: All’università mi piacevi già.

@@ -2,7 +2,7 @@ infinitive: herir
 rank: 538
 publishedAt: 2026-12-14
 image: [face-with-head-bandage, drop-of-blood]
-english: [hurt, hurts, hurt, hurt, hurting]
+english: [wound, wounds, wounded, wounded, wounding]
 meanings:
   en: [to wound, to hurt]
   bg: [ранявам, наранявам]

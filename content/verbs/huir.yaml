@@ -37,7 +37,7 @@ examples:
     en: Who are you running away from in such a hurry?
     bg: От кого бягаш толкова бързо?
     de: Vor wem fliehst du denn so eilig?
-    fr: Qui est-ce que tu fuis si vite ?
+    fr: Qui fuis-tu avec tant de hâte ?
     it: Da chi stai scappando così di fretta?
     pt: De quem você está fugindo com tanta pressa?
     ru: От кого ты так спешно убегаешь?

@@ -4,6 +4,7 @@ publishedAt: 2026-12-14
 image: [red-exclamation-mark, red-heart]
 english: [matter, matters, mattered, mattered, mattering]
 kind: gustar
+omitTenses: [presentProgressive, imperfectProgressive]
 note:
   en: It works like gustar, so the thing that matters is the subject (me importa tu opinión), and ¿te importa…? means “do you mind…?”. In the sense “to import” it is an ordinary verb.
   bg: Употребява се като gustar, тоест подлогът е това, което е важно (me importa tu opinión), а ¿te importa…? значи „имаш ли нещо против…?“. В значение „внасям“ е обикновен глагол.
@@ -14,12 +15,12 @@ note:
   ru: Как и у gustar, подлежащее — то, что важно (me importa tu opinión), а ¿te importa…? значит «ты не против…?». В значении «импортировать» это обычный глагол.
 meanings:
   en: [to matter, to mind, to import]
-  bg: [имам значение, внасям]
+  bg: [имам значение, преча, внасям]
   de: [wichtig sein, etwas ausmachen, importieren]
   fr: [importer, compter, déranger]
-  it: [importare]
-  pt: [importar]
-  ru: [иметь значение, импортировать]
+  it: [importare, dispiacere]
+  pt: [importar, incomodar]
+  ru: [иметь значение, волновать, импортировать]
 synonyms: [interesar, preocupar]
 examples:
   - form: present tu
@@ -45,7 +46,7 @@ examples:
     en: Would you mind swapping seats with me?
     bg: Бихте ли имали нещо против да си сменим местата?
     de: Würde es Ihnen etwas ausmachen, mit mir den Platz zu tauschen?
-    fr: Cela vous dérangerait-il d’échanger votre place avec moi ?
+    fr: Cela vous dérangerait-il de changer de place avec moi ?
     it: Le dispiacerebbe scambiare il posto con me?
     pt: O senhor se importaria de trocar de lugar comigo?
     ru: Вы не могли бы поменяться со мной местами?

@@ -12,7 +12,6 @@ meanings:
   pt: [tentar]
   ru: [пытаться, стараться]
 synonyms: [procurar, tratar]
-antonyms: [desistir]
 examples:
   - form: present nosotros
     es: Entre semana _intentamos_ cenar temprano.

@@ -9,7 +9,7 @@ meanings:
   de: [einladen]
   fr: [inviter]
   it: [invitare, offrire]
-  pt: [convidar]
+  pt: [convidar, pagar (para alguém)]
   ru: [приглашать, угощать]
 synonyms: [convidar]
 examples:

@@ -32,7 +32,7 @@ examples:
     fr: Les frères ont mis leurs économies en commun pour le cadeau.
     it: I fratelli hanno messo insieme i risparmi per il regalo.
     pt: Os irmãos juntaram as economias para o presente.
-    ru: Братья сложили свои сбережения на подарок.
+    ru: Братья объединили свои сбережения, чтобы купить подарок.
   - form: imperative vosotros
     es: _Juntad_ los pies y estirad los brazos.
     en: Put your feet together and stretch out your arms.

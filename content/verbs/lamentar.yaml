@@ -1,14 +1,14 @@
 infinitive: lamentar
 rank: 514
 publishedAt: 2026-12-14
-image: [disappointed-face, spiral-calendar]
+image: [disappointed-face, wilted-flower]
 english: [regret, regrets, regretted, regretted, regretting]
 meanings:
   en: [to regret, to be sorry]
   bg: [съжалявам]
   de: [bedauern, bereuen]
   fr: [regretter, déplorer]
-  it: [rammaricarsi, rimpiangere]
+  it: [dispiacersi, rammaricarsi, rimpiangere]
   pt: [lamentar]
   ru: [сожалеть, жалеть]
 reflexive: lamentarse

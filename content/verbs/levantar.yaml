@@ -52,7 +52,7 @@ phrases:
     pt: levantar a voz
     ru: повышать голос
   - es: levantar el ánimo
-    en: to lift the spirits
+    en: to lift someone’s spirits
     bg: повдигам духа
     de: aufmuntern
     fr: remonter le moral

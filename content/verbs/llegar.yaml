@@ -11,7 +11,7 @@ meanings:
   it: [arrivare, raggiungere]
   pt: [chegar, alcançar]
   ru: [прибывать, приходить, достигать]
-synonyms: [venir, alcanzar]
+synonyms: [alcanzar]
 antonyms: [salir, partir]
 examples:
   - form: present el

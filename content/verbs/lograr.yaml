@@ -10,7 +10,7 @@ meanings:
   fr: [réussir, parvenir à, obtenir]
   it: [riuscire, ottenere]
   pt: [conseguir, alcançar]
-  ru: [добиваться, достигать]
+  ru: [добиваться, достигать, удаваться]
 synonyms: [conseguir, alcanzar]
 antonyms: [fracasar]
 examples:

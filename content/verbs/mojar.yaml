@@ -1,7 +1,7 @@
 infinitive: mojar
 rank: 598
 publishedAt: 2027-05-31
-image: [water-pistol, sweat-droplets]
+image: [water-pistol mirrored, sweat-droplets]
 english: [wet, wets, wetted, wetted, wetting]
 meanings:
   en: [to wet, to dip]

@@ -12,7 +12,6 @@ meanings:
   pt: [mudar-se]
   ru: [переезжать]
 synonyms: [trasladarse]
-antonyms: [quedarse]
 examples:
   - form: present vosotros
     es: ¿Cuándo _os mudáis_ al piso nuevo?
@@ -30,7 +29,7 @@ examples:
     de: Meine Schwiegereltern zogen nach Alicante, als sie in Rente gingen.
     fr: Mes beaux-parents ont déménagé à Alicante à leur retraite.
     it: I miei suoceri si sono trasferiti ad Alicante una volta in pensione.
-    pt: Meus sogros se mudaram para Alicante ao se aposentar.
+    pt: Meus sogros se mudaram para Alicante ao se aposentarem.
     ru: Выйдя на пенсию, родители моей жены переехали в Аликанте.
   - form: conditional yo
     es: Si pudiera, _me mudaría_ al campo.

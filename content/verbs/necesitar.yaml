@@ -3,6 +3,7 @@ rank: 40
 publishedAt: 2026-12-14
 image: [pleading-face, electric-plug]
 english: [need, needs, needed, needed, needing]
+omitTenses: [imperative, negativeImperative]
 meanings:
   en: [to need]
   bg: [нуждая се, имам нужда]
@@ -51,7 +52,7 @@ examples:
     ru: Для этого маршрута вам понадобятся хорошие ботинки.
   - form: presentProgressive el
     es: El paciente _está necesitando_ cada vez menos oxígeno.
-    en: The patient is needing less and less oxygen.
+    en: The patient needs less and less oxygen.
     bg: Пациентът се нуждае от все по-малко кислород.
     de: Der Patient braucht immer weniger Sauerstoff.
     fr: Le patient a de moins en moins besoin d’oxygène.

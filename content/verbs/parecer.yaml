@@ -32,7 +32,7 @@ examples:
     fr: Comment as-tu trouvé le concert ?
     it: Come ti è sembrato il concerto?
     pt: O que você achou do show?
-    ru: Как тебе показался концерт?
+    ru: Каким тебе показался концерт?
   - form: imperfect ellos
     es: Desde el avión, las casas _parecían_ de juguete.
     en: From the plane, the houses looked like toys.

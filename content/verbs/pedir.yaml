@@ -49,7 +49,7 @@ examples:
     fr: Nous demanderons un prêt pour rénover la cuisine.
     it: Chiederemo un prestito per ristrutturare la cucina.
     pt: Vamos pedir um empréstimo para reformar a cozinha.
-    ru: Мы попросим кредит на ремонт кухни.
+    ru: Мы обратимся за кредитом на ремонт кухни.
   - form: presentProgressive ellos
     es: Los trabajadores _están pidiendo_ un aumento de sueldo.
     en: The workers are asking for a pay rise.

@@ -36,7 +36,7 @@ examples:
   - form: imperfect yo
     es: Contra mi abuela siempre _perdía_ a las cartas.
     en: I always used to lose at cards against my grandmother.
-    bg: Срещу баба си винаги губех на карти.
+    bg: Винаги губех на карти от баба си.
     de: Gegen meine Oma verlor ich immer beim Kartenspielen.
     fr: Contre ma grand-mère, je perdais toujours aux cartes.
     it: Contro mia nonna perdevo sempre a carte.
@@ -44,7 +44,7 @@ examples:
     ru: Я всегда проигрывал бабушке в карты.
   - form: future vosotros
     es: Si no salís ya, _perderéis_ el autobús.
-    en: If you don’t all leave now, you’ll miss the bus.
+    en: Unless you all leave now, you’ll miss the bus.
     bg: Ако не тръгнете веднага, ще изпуснете автобуса.
     de: Wenn ihr nicht sofort losgeht, verpasst ihr den Bus.
     fr: Si vous ne partez pas maintenant, vous raterez le bus.

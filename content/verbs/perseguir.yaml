@@ -1,7 +1,7 @@
 infinitive: perseguir
 rank: 448
 publishedAt: 2026-12-14
-image: [cat, mouse]
+image: [cat mirrored, mouse mirrored]
 english: [chase, chases, chased, chased, chasing]
 meanings:
   en: [to chase, to pursue, to persecute]
@@ -12,7 +12,6 @@ meanings:
   pt: [perseguir]
   ru: [преследовать, гнаться]
 synonyms: [seguir, acosar]
-antonyms: [huir]
 examples:
   - form: present el
     es: Mi perro _persigue_ a las palomas del parque.
@@ -26,7 +25,7 @@ examples:
   - form: preterite ellos
     es: Dos agentes _persiguieron_ al ladrón por el mercado.
     en: Two officers chased the thief through the market.
-    bg: Двама полицаи подгониха крадеца през пазара.
+    bg: Двама полицаи преследваха крадеца из пазара.
     de: Zwei Polizisten verfolgten den Dieb über den Markt.
     fr: Deux agents ont poursuivi le voleur à travers le marché.
     it: Due agenti hanno inseguito il ladro per il mercato.

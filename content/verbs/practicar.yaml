@@ -5,7 +5,7 @@ image: [violin, stopwatch]
 english: [practise, practises, practised, practised, practising]
 meanings:
   en: [to practise, to do (a sport)]
-  bg: [упражнявам, практикувам]
+  bg: [упражнявам, упражнявам се, практикувам]
   de: [üben, ausüben]
   fr: [pratiquer, s’entraîner]
   it: [praticare, esercitarsi]
@@ -25,7 +25,7 @@ examples:
   - form: preterite yo
     es: _Practiqué_ el discurso delante del espejo.
     en: I practised the speech in front of the mirror.
-    bg: Упражних речта пред огледалото.
+    bg: Репетирах речта пред огледалото.
     de: Ich habe die Rede vor dem Spiegel geübt.
     fr: J’ai répété le discours devant le miroir.
     it: Ho provato il discorso davanti allo specchio.

@@ -16,7 +16,7 @@ antonyms: [aceptar, admitir]
 examples:
   - form: present el
     es: La máquina _rechaza_ mi tarjeta una y otra vez.
-    en: The machine rejects my card again and again.
+    en: The machine keeps rejecting my card.
     bg: Машината отхвърля картата ми отново и отново.
     de: Der Automat lehnt meine Karte immer wieder ab.
     fr: La machine refuse ma carte à chaque fois.
@@ -49,4 +49,4 @@ phrases:
     fr: rejeter catégoriquement
     it: rifiutare categoricamente
     pt: rejeitar categoricamente
-    ru: отвергать наотрез
+    ru: категорически отвергать

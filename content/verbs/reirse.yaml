@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [face-with-tears-of-joy, clown-face]
 english: [laugh, laughs, laughed, laughed, laughing]
 meanings:
-  en: [to laugh, to make fun]
+  en: [to laugh, to make fun of]
   bg: [смея се, присмивам се]
   de: [lachen, sich lustig machen]
   fr: [rire, se moquer]

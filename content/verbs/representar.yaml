@@ -10,7 +10,7 @@ meanings:
   fr: [représenter, jouer]
   it: [rappresentare]
   pt: [representar, encenar]
-  ru: [представлять, изображать]
+  ru: [представлять, изображать, играть (на сцене)]
 synonyms: [simbolizar, interpretar]
 examples:
   - form: present el

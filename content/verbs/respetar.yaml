@@ -44,7 +44,7 @@ examples:
 phrases:
   - es: hacerse respetar
     en: to command respect
-    bg: карам да ме уважават
+    bg: карам другите да ме уважават
     de: sich Respekt verschaffen
     fr: se faire respecter
     it: farsi rispettare

@@ -19,7 +19,7 @@ examples:
     en: The whole family gets together on Christmas Eve.
     bg: Цялото семейство се събира на Бъдни вечер.
     de: An Heiligabend kommt die ganze Familie zusammen.
-    fr: Toute la famille se réunit le soir de Noël.
+    fr: Toute la famille se réunit la veille de Noël.
     it: Tutta la famiglia si riunisce la vigilia di Natale.
     pt: A família toda se reúne na véspera de Natal.
     ru: В сочельник собирается вся семья.

@@ -1,7 +1,7 @@
 infinitive: romper
 rank: 190
 publishedAt: 2026-12-14
-image: [amphora, collision]
+image: [broken-chain, collision]
 english: [break, breaks, broke, broken, breaking]
 meanings:
   en: [to break, to tear, to break up]

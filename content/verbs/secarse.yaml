@@ -1,7 +1,7 @@
 infinitive: secarse
 rank: 298
 publishedAt: 2026-12-14
-image: [person-curly-hair, dashing-away]
+image: [person-curly-hair, wind-face mirrored]
 english: [dry oneself, dries oneself, dried oneself, dried oneself, drying oneself]
 meanings:
   en: [to dry oneself, to dry up]

@@ -34,9 +34,9 @@ examples:
   - form: imperfect nosotros
     es: En aquel barrio _nos sentíamos_ muy seguros.
     en: We felt very safe in that neighbourhood.
-    bg: В онзи квартал се чувствахме много сигурни.
+    bg: В онзи квартал се чувствахме в пълна безопасност.
     de: In jenem Viertel fühlten wir uns sehr sicher.
-    fr: Dans ce quartier, nous nous sentions très en sécurité.
+    fr: Dans ce quartier, nous nous sentions tout à fait en sécurité.
     it: In quel quartiere ci sentivamo molto sicuri.
     pt: Naquele bairro nos sentíamos muito seguros.
     ru: В том районе мы чувствовали себя в полной безопасности.
@@ -52,7 +52,7 @@ examples:
   - form: presentProgressive yo
     es: _Me estoy sintiendo_ cada vez más cómoda aquí.
     en: I’m feeling more and more comfortable here.
-    bg: Чувствам се все по-удобно тук.
+    bg: Чувствам се все по-комфортно тук.
     de: Ich fühle mich hier immer wohler.
     fr: Je me sens de plus en plus à l’aise ici.
     it: Mi sto sentendo sempre più a mio agio qui.

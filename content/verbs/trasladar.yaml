@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [package, left-right-arrow]
 english: [transfer, transfers, transferred, transferred, transferring]
 meanings:
-  en: [to move, to transfer]
+  en: [to transfer, to move]
   bg: [премествам, прехвърлям]
   de: [verlegen, versetzen]
   fr: [transférer, déplacer]

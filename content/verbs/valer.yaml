@@ -3,6 +3,7 @@ rank: 106
 publishedAt: 2026-12-14
 image: [gem-stone, label]
 english: [be worth, is worth, was worth, been worth, being worth]
+omitTenses: [presentProgressive, imperfectProgressive, imperative, negativeImperative]
 meanings:
   en: [to be worth, to cost, to be valid]
   bg: [струвам, важа]
@@ -11,6 +12,7 @@ meanings:
   it: [valere, costare]
   pt: [valer, custar]
   ru: [стоить, годиться]
+reflexive: valerse
 synonyms: [costar, servir]
 examples:
   - form: present ellos

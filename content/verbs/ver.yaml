@@ -1,7 +1,7 @@
 infinitive: ver
 rank: 10
 publishedAt: 2026-12-14
-image: [eyes, rainbow]
+image: [eyes mirrored, rainbow]
 english: [see, sees, saw, seen, seeing]
 meanings:
   en: [to see, to watch]

@@ -11,7 +11,6 @@ meanings:
   it: [volare, far saltare]
   pt: [voar, explodir]
   ru: [летать, лететь, взрывать]
-synonyms: [planear]
 examples:
   - form: present ellos
     es: Las golondrinas _vuelan_ bajo antes de la tormenta.

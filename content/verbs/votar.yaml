@@ -11,7 +11,6 @@ meanings:
   it: [votare]
   pt: [votar]
   ru: [голосовать]
-synonyms: [elegir]
 antonyms: [abstenerse]
 examples:
   - form: present yo
