@@ -27,12 +27,12 @@ examples:
   - form: preterite nosotros
     es: Anoche _acabamos_ cantando en la playa.
     en: Last night we ended up singing on the beach.
-    bg: Снощи накрая се озовахме да пеем на плажа.
-    de: Gestern Abend haben wir am Ende am Strand gesungen.
+    bg: Снощи завършихме вечерта с песни на плажа.
+    de: Gestern Abend sind wir schließlich singend am Strand gelandet.
     fr: Hier soir, nous avons fini par chanter sur la plage.
     it: Ieri sera siamo finiti a cantare in spiaggia.
     pt: Ontem à noite acabamos cantando na praia.
-    ru: Вчера вечером мы в итоге пели на пляже.
+    ru: Вчерашний вечер мы закончили песнями на пляже.
   - form: imperfect ellos
     es: En mi colegio las clases _acababan_ a las cinco.
     en: At my school, lessons finished at five.
@@ -81,7 +81,7 @@ phrases:
   - es: acabar con algo
     en: to put an end to something
     bg: слагам край на нещо
-    de: etwas ein Ende setzen
+    de: einer Sache ein Ende setzen
     fr: mettre fin à quelque chose
     it: porre fine a qualcosa
     pt: acabar com algo

@@ -4,13 +4,13 @@ publishedAt: 2027-01-18
 image: [unlocked, laptop]
 english: [gain access, gains access, gained access, gained access, gaining access]
 meanings:
-  en: [to access, to agree to]
-  bg: [получавам достъп, съгласявам се]
-  de: [zugreifen, Zugang haben, einwilligen]
+  en: [to access, to enter, to agree to]
+  bg: [получавам достъп, влизам, съгласявам се]
+  de: [zugreifen, betreten, einwilligen]
   fr: [accéder, consentir]
   it: [accedere, acconsentire]
-  pt: [acessar, concordar]
-  ru: [получать доступ, соглашаться]
+  pt: [acessar, entrar, concordar]
+  ru: [получать доступ, входить, соглашаться]
 synonyms: [entrar, consentir]
 antonyms: [negarse]
 examples:

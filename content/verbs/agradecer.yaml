@@ -26,7 +26,7 @@ examples:
     en: The actress tearfully gave thanks for the award.
     bg: Актрисата благодари за наградата през сълзи.
     de: Die Schauspielerin bedankte sich unter Tränen für den Preis.
-    fr: L’actrice, en larmes, a remercié pour le prix.
+    fr: L’actrice, en larmes, a exprimé sa gratitude pour le prix.
     it: L’attrice ha ringraziato per il premio tra le lacrime.
     pt: A atriz agradeceu o prêmio em lágrimas.
     ru: Актриса со слезами поблагодарила за награду.

@@ -1,7 +1,7 @@
 infinitive: alejarse
 rank: 389
 publishedAt: 2026-12-14
-image: [footprints, sunset]
+image: [person-walking, cityscape]
 english: [move away, moves away, moved away, moved away, moving away]
 meanings:
   en: [to move away, to drift apart]

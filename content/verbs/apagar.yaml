@@ -1,7 +1,7 @@
 infinitive: apagar
 rank: 509
 publishedAt: 2027-03-29
-image: [candle, wind-face]
+image: [candle, wind-face mirrored]
 english: [switch off, switches off, switched off, switched off, switching off]
 meanings:
   en: [to switch off, to put out]
@@ -37,7 +37,7 @@ examples:
     es: ¿Seguro que _has apagado_ el horno?
     en: Are you sure you've switched off the oven?
     bg: Сигурен ли си, че си изключил фурната?
-    de: Hast du den Backofen sicher ausgeschaltet?
+    de: Bist du sicher, dass du den Backofen ausgeschaltet hast?
     fr: Tu es sûr d’avoir éteint le four ?
     it: Sei sicuro di aver spento il forno?
     pt: Tem certeza de que você desligou o forno?

@@ -1,7 +1,7 @@
 infinitive: aparcar
 rank: 311
 publishedAt: 2026-12-14
-image: [automobile, down-arrow]
+image: [automobile mirrored, p-button]
 english: [park, parks, parked, parked, parking]
 meanings:
   en: [to park, to shelve]

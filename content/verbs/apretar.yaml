@@ -18,7 +18,7 @@ examples:
   - form: present ellos
     es: Estas botas me _aprietan_ un poco.
     en: These boots are a bit tight on me.
-    bg: Тези ботуши малко ми стискат.
+    bg: Тези ботуши малко ме стискат.
     de: Diese Stiefel drücken mich ein bisschen.
     fr: Ces bottes me serrent un peu.
     it: Questi stivali mi stringono un po’.

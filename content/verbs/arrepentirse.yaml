@@ -27,7 +27,7 @@ examples:
     en: Sara regretted it as soon as she sent the message.
     bg: Сара съжали веднага щом изпрати съобщението.
     de: Sara bereute es, kaum dass sie die Nachricht abgeschickt hatte.
-    fr: Sara a regretté dès qu’elle a envoyé le message.
+    fr: Sara l’a regretté dès qu’elle a envoyé le message.
     it: Sara si è pentita appena ha inviato il messaggio.
     pt: Sara se arrependeu assim que enviou a mensagem.
     ru: Сара пожалела, как только отправила сообщение.

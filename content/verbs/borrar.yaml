@@ -13,7 +13,6 @@ meanings:
   ru: [стирать, удалять]
 reflexive: borrarse
 synonyms: [eliminar, suprimir]
-antonyms: [guardar, escribir]
 examples:
   - form: present ellos
     es: Las olas _borran_ nuestras huellas en la arena.

@@ -12,7 +12,6 @@ meanings:
   pt: [completar, preencher]
   ru: [завершать, дополнять, заполнять]
 synonyms: [terminar, rellenar]
-antonyms: [empezar]
 examples:
   - form: present yo
     es: Con este cromo _completo_ la colección.
@@ -22,7 +21,7 @@ examples:
     fr: Avec cette vignette, je complète ma collection.
     it: Con questa figurina completo la collezione.
     pt: Com esta figurinha, completo a coleção.
-    ru: Этой наклейкой я завершаю коллекцию.
+    ru: С этой наклейкой я соберу всю коллекцию.
   - form: preterite ellos
     es: Solo doce corredores _completaron_ la carrera.
     en: Only twelve runners completed the race.

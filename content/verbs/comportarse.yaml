@@ -33,7 +33,7 @@ examples:
     ru: Прости, вчера я вёл себя как ребёнок.
   - form: presentSubjunctive vosotros
     es: Espero que _os comportéis_ durante la ceremonia.
-    en: I expect you all to behave during the ceremony.
+    en: I hope you all behave during the ceremony.
     bg: Надявам се да се държите прилично по време на церемонията.
     de: Ich hoffe, ihr benehmt euch während der Zeremonie.
     fr: J’espère que vous vous tiendrez bien pendant la cérémonie.

@@ -44,7 +44,7 @@ examples:
 phrases:
   - es: ¡Que descanses!
     en: Sleep well!
-    bg: Приятна почивка!
+    bg: Лека нощ!
     de: Schlaf gut!
     fr: Repose-toi bien !
     it: Buon riposo!

@@ -20,7 +20,7 @@ examples:
     de: Wie gut du Pferde zeichnest!
     fr: Comme tu dessines bien les chevaux !
     it: Come disegni bene i cavalli!
-    pt: Como você desenha bem cavalos!
+    pt: Você desenha cavalos tão bem!
     ru: Как хорошо ты рисуешь лошадей!
   - form: preterite el
     es: El camarero nos _dibujó_ un plano en una servilleta.

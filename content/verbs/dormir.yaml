@@ -12,7 +12,6 @@ meanings:
   pt: [dormir]
   ru: [спать]
 reflexive: dormirse
-synonyms: [descansar]
 antonyms: [velar]
 examples:
   - form: present yo

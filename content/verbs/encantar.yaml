@@ -2,7 +2,7 @@ infinitive: encantar
 rank: 299
 publishedAt: 2026-12-14
 image: [smiling-face-with-heart-eyes, strawberry]
-english: [be delightful, is delightful, was delightful, been delightful, being delightful]
+english: [delight, delights, delighted, delighted, delighting]
 kind: gustar
 note:
   en: 'Works like gustar: the thing loved is the subject, and the person is me, te, le, nos, os or les. Me encanta el mar means “I love the sea”; it never takes mucho.'
@@ -18,7 +18,7 @@ meanings:
   de: [sehr gefallen, begeistern]
   fr: [plaire beaucoup, enchanter]
   it: [piacere moltissimo, incantare]
-  pt: [encantar, adorar (algo)]
+  pt: [adorar (algo), encantar]
   ru: [очень нравиться, очаровывать]
 synonyms: [fascinar, entusiasmar, gustar]
 antonyms: [disgustar, horrorizar]

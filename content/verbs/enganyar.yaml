@@ -10,7 +10,7 @@ meanings:
   fr: [tromper]
   it: [ingannare, tradire]
   pt: [enganar, trair]
-  ru: [обманывать, изменять]
+  ru: [обманывать, изменять (кому-то)]
 reflexive: engañarse
 synonyms: [mentir, estafar, timar]
 examples:
@@ -26,7 +26,7 @@ examples:
   - form: preterite el
     es: El vendedor nos _engañó_ con el kilometraje del coche.
     en: The salesman deceived us about the car's mileage.
-    bg: Продавачът ни измами за пробега на колата.
+    bg: Продавачът ни излъга за пробега на колата.
     de: Der Verkäufer hat uns beim Kilometerstand des Autos betrogen.
     fr: Le vendeur nous a trompés sur le kilométrage de la voiture.
     it: Il venditore ci ha ingannati sul chilometraggio dell’auto.

@@ -82,7 +82,7 @@ phrases:
     en: not to understand a word
     bg: не разбирам и бъкел
     de: nur Bahnhof verstehen
-    fr: n’y comprendre rien du tout
+    fr: ne pas comprendre un traître mot
     it: non capire un’acca
     pt: não entender patavina
     ru: ничегошеньки не понимать

@@ -25,7 +25,7 @@ examples:
     pt: O contrato estabelece um prazo de seis meses.
     ru: Договор устанавливает срок в шесть месяцев.
   - form: preterite nosotros
-    es: Al mudarnos juntos, _establecimos_ turnos de limpieza.
+    es: Al irnos a vivir juntos, _establecimos_ turnos de limpieza.
     en: When we moved in together, we set up a cleaning rota.
     bg: Когато заживяхме заедно, определихме график за чистене.
     de: Als wir zusammenzogen, haben wir einen Putzplan aufgestellt.

@@ -15,7 +15,7 @@ examples:
   - form: present yo
     es: En primavera _estornudo_ mucho por el polen.
     en: In spring I sneeze a lot because of the pollen.
-    bg: През пролетта кихам много заради полените.
+    bg: През пролетта кихам много заради цветния прашец.
     de: Im Frühling niese ich wegen der Pollen viel.
     fr: Au printemps, j’éternue beaucoup à cause du pollen.
     it: In primavera starnutisco molto per il polline.
@@ -34,7 +34,7 @@ examples:
     es: Tápate la boca cuando _estornudes_.
     en: Cover your mouth when you sneeze.
     bg: Покривай си устата, когато кихаш.
-    de: Halt dir den Mund zu, wenn du niest.
+    de: Halt dir die Hand vor den Mund, wenn du niest.
     fr: Couvre-toi la bouche quand tu éternues.
     it: Copriti la bocca quando starnutisci.
     pt: Cubra a boca quando você espirrar.

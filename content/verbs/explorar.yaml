@@ -19,11 +19,11 @@ examples:
     bg: Бебетата изследват света с ръце.
     de: Babys erkunden die Welt mit den Händen.
     fr: Les bébés explorent le monde avec leurs mains.
-    it: I neonati esplorano il mondo con le mani.
+    it: I bambini piccoli esplorano il mondo con le mani.
     pt: Os bebês exploram o mundo com as mãos.
     ru: Младенцы исследуют мир руками.
   - form: preterite vosotros
-    es: ¿_Explorasteis_ la cueva sin un guía?
+    es: ¿_Explorasteis_ la cueva sin guía?
     en: Did you explore the cave without a guide?
     bg: Без водач ли изследвахте пещерата?
     de: Habt ihr die Höhle ohne Führer erkundet?

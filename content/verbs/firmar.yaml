@@ -23,10 +23,10 @@ examples:
     pt: A autora autografa exemplares hoje na feira.
     ru: Сегодня писательница подписывает книги на ярмарке.
   - form: preterite nosotros
-    es: El lunes _firmamos_ la hipoteca y ya tenemos llaves.
+    es: El lunes _firmamos_ la hipoteca y ya tenemos las llaves.
     en: We signed the mortgage on Monday and now have the keys.
-    bg: В понеделник подписахме ипотеката и вече имаме ключове.
-    de: Am Montag haben wir die Hypothek unterschrieben und haben schon die Schlüssel.
+    bg: В понеделник подписахме ипотеката и вече имаме ключовете.
+    de: Wir haben am Montag den Kreditvertrag unterschrieben und haben schon die Schlüssel.
     fr: Lundi, nous avons signé le prêt et nous avons déjà les clés.
     it: Lunedì abbiamo firmato il mutuo e abbiamo già le chiavi.
     pt: Na segunda assinamos o financiamento e já temos as chaves.

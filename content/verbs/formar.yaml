@@ -1,7 +1,7 @@
 infinitive: formar
 rank: 113
 publishedAt: 2026-12-14
-image: [puzzle-piece, large-blue-diamond]
+image: [teacher, graduation-cap]
 english: [form, forms, formed, formed, forming]
 meanings:
   en: [to form, to train]

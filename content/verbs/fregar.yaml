@@ -2,7 +2,7 @@ infinitive: fregar
 rank: 323
 publishedAt: 2026-12-14
 image: [sponge, fork-and-knife-with-plate]
-english: [scrub, scrubs, scrubbed, scrubbed, scrubbing]
+english: [wash up, washes up, washed up, washed up, washing up]
 meanings:
   en: [to wash up, to mop, to scrub]
   bg: [мия (съдове или под), търкам]

@@ -10,7 +10,7 @@ meanings:
   fr: [investir, inverser]
   it: [investire, invertire]
   pt: [investir, inverter]
-  ru: [инвестировать, вкладывать, менять на обратный]
+  ru: [инвестировать, вкладывать, менять местами]
 examples:
   - form: present el
     es: La empresa _invierte_ mucho en investigación.

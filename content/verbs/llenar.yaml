@@ -21,7 +21,7 @@ examples:
     bg: През юли туристите пълнят кафенетата на открито.
     de: Im Juli füllen die Touristen die Straßencafés.
     fr: En juillet, les touristes remplissent les terrasses.
-    it: A luglio i turisti riempiono i tavolini all’aperto.
+    it: A luglio i turisti affollano i tavolini all’aperto.
     pt: Em julho, os turistas lotam as mesas ao ar livre.
     ru: В июле туристы заполняют летние кафе.
   - form: preterite el

@@ -27,7 +27,7 @@ examples:
     es: Hasta mi padre _lloró_ con el final.
     en: Even my father cried at the ending.
     bg: Дори баща ми се разплака на финала.
-    de: Sogar mein Vater hat beim Ende geweint.
+    de: Sogar mein Vater hat am Ende geweint.
     fr: Même mon père a pleuré à la fin.
     it: Perfino mio padre ha pianto per il finale.
     pt: Até meu pai chorou com o final.

@@ -30,7 +30,7 @@ examples:
     fr: J’ai croqué un bonbon et je me suis cassé une dent.
     it: Ho masticato una caramella e mi sono rotto un dente.
     pt: Mastiguei uma bala e quebrei um dente.
-    ru: Я разжевал леденец и сломал зуб.
+    ru: Я разгрыз леденец и сломал зуб.
   - form: negativeImperative tu
     es: _No mastiques_ con la boca abierta.
     en: Don't chew with your mouth open.

@@ -1,7 +1,7 @@
 infinitive: negociar
 rank: 491
 publishedAt: 2027-03-15
-image: [briefcase, balance-scale]
+image: [briefcase, handshake]
 english: [negotiate, negotiates, negotiated, negotiated, negotiating]
 meanings:
   en: [to negotiate, to trade]
@@ -11,7 +11,7 @@ meanings:
   it: [negoziare, trattare]
   pt: [negociar]
   ru: [вести переговоры, торговать]
-synonyms: [pactar, regatear]
+synonyms: [pactar]
 examples:
   - form: present tu
     es: _Negocias_ mejor que cualquier abogado.
@@ -30,7 +30,7 @@ examples:
     fr: J’ai négocié mon salaire avant d’accepter le poste.
     it: Ho negoziato lo stipendio prima di accettare il posto.
     pt: Negociei meu salário antes de aceitar o cargo.
-    ru: Я договорился о зарплате, прежде чем принять должность.
+    ru: Я договорился о зарплате, прежде чем согласиться на эту должность.
   - form: presentProgressive ellos
     es: Los sindicatos _están negociando_ un nuevo convenio.
     en: The unions are negotiating a new agreement.

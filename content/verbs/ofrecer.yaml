@@ -13,7 +13,6 @@ meanings:
   ru: [предлагать]
 reflexive: ofrecerse
 synonyms: [brindar, proponer]
-antonyms: [pedir]
 examples:
   - form: present yo
     es: Te _ofrezco_ cien euros por la bici.
@@ -35,7 +34,7 @@ examples:
     ru: Марте предложили должность в Бильбао.
   - form: imperfect el
     es: La vecina siempre nos _ofrecía_ galletas caseras.
-    en: Our neighbour always used to offer us homemade biscuits.
+    en: Our neighbour always used to offer us home-made biscuits.
     bg: Съседката винаги ни предлагаше домашни бисквити.
     de: Die Nachbarin bot uns immer selbst gebackene Kekse an.
     fr: La voisine nous offrait toujours des biscuits maison.
@@ -66,7 +65,7 @@ examples:
     bg: Благодаря ви, че ми предлагате дома си.
     de: Ich danke euch, dass ihr mir euer Haus anbietet.
     fr: Je vous remercie de me proposer votre maison.
-    it: Vi ringrazio di offrirmi la vostra casa.
+    it: Vi ringrazio per avermi offerto la vostra casa.
     pt: Agradeço a vocês por me oferecerem sua casa.
     ru: Спасибо вам, что предлагаете мне свой дом.
 phrases:

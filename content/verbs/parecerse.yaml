@@ -2,7 +2,7 @@ infinitive: parecerse
 rank: 239
 publishedAt: 2026-12-14
 image: [cat-face, tiger-face]
-english: [look alike, looks alike, looked alike, looked alike, looking alike]
+english: [look similar, looks similar, looked similar, looked similar, looking similar]
 meanings:
   en: [to look like, to resemble, to look alike]
   bg: [приличам, приличаме си]

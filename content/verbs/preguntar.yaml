@@ -62,7 +62,7 @@ examples:
     ru: Гости спрашивают, где невеста.
   - form: presentSubjunctive vosotros
     es: Es mejor que _preguntéis_ en recepción.
-    en: You'd all better ask at reception.
+    en: You'd better ask at reception.
     bg: По-добре попитайте на рецепцията.
     de: Am besten fragt ihr an der Rezeption.
     fr: Il vaut mieux que vous demandiez à la réception.

@@ -4,9 +4,9 @@ publishedAt: 2026-12-14
 image: [clinking-beer-mugs, round-pushpin]
 english: [remain, remains, remained, remained, remaining]
 meanings:
-  en: [to be left, to arrange to meet, to fit]
+  en: [to be left, to arrange to meet, to suit]
   bg: [оставам, уговарям си среща, стоя (за дреха)]
-  de: [übrig bleiben, sich verabreden, passen]
+  de: [übrig bleiben, sich verabreden, stehen (Kleidung)]
   fr: [rester, se donner rendez-vous, aller (vêtement)]
   it: [rimanere, darsi appuntamento, stare (di abiti)]
   pt: [sobrar, marcar um encontro, ficar]
@@ -51,14 +51,14 @@ examples:
     pt: Esse vestido vai ficar ótimo em você.
     ru: Это платье будет отлично на тебе сидеть.
   - form: presentProgressive el
-    es: La cocina nueva _está quedando_ preciosa.
-    en: The new kitchen is turning out beautifully.
-    bg: Новата кухня става прекрасна.
-    de: Die neue Küche wird wunderschön.
-    fr: La nouvelle cuisine s’annonce magnifique.
-    it: La nuova cucina sta venendo bellissima.
-    pt: A cozinha nova está ficando linda.
-    ru: Новая кухня получается очень красивой.
+    es: Últimamente Marcos _está quedando_ mucho con sus primos.
+    en: Marcos is meeting up with his cousins a lot these days.
+    bg: Напоследък Маркос често се вижда с братовчедите си.
+    de: In letzter Zeit trifft sich Marcos oft mit seinen Cousins.
+    fr: Ces derniers temps, Marcos voit souvent ses cousins.
+    it: Ultimamente Marcos si sta vedendo spesso con i suoi cugini.
+    pt: Ultimamente o Marcos tem se encontrado muito com os primos.
+    ru: В последнее время Маркос часто видится с двоюродными братьями.
   - form: presentSubjunctive vosotros
     es: La próxima vez que _quedéis_, llamadme.
     en: Next time you all meet up, give me a ring.

@@ -5,7 +5,7 @@ image: [couch-and-lamp, anchor]
 english: [stay, stays, stayed, stayed, staying]
 meanings:
   en: [to stay, to keep, to become]
-  bg: [оставам, задържам]
+  bg: [оставам, задържам, ставам]
   de: [bleiben, behalten, werden]
   fr: [rester, garder, devenir]
   it: [restare, tenersi, rimanere]

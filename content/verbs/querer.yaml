@@ -12,6 +12,7 @@ meanings:
   it: [volere, voler bene, amare]
   pt: [querer, amar]
   ru: [хотеть, любить]
+reflexive: quererse
 synonyms: [desear, amar]
 antonyms: [odiar]
 examples:

@@ -20,7 +20,7 @@ examples:
     en: Do you recycle paper in your office?
     bg: Рециклирате ли хартията във вашия офис?
     de: Recycelt ihr in eurem Büro das Papier?
-    fr: Vous recyclez le papier dans votre bureau ?
+    fr: Vous recyclez le papier au bureau ?
     it: Riciclate la carta nel vostro ufficio?
     pt: Vocês reciclam o papel no escritório?
     ru: Вы в офисе сдаёте бумагу на переработку?

@@ -11,7 +11,6 @@ meanings:
   it: [percorrere, girare]
   pt: [percorrer]
   ru: [объезжать, обходить, преодолевать (расстояние)]
-synonyms: [atravesar]
 examples:
   - form: present el
     es: El cartero _recorre_ diez kilómetros al día.

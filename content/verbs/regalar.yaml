@@ -19,7 +19,6 @@ meanings:
   pt: [dar de presente, presentear]
   ru: [дарить]
 synonyms: [obsequiar, dar]
-antonyms: [recibir]
 examples:
   - form: present nosotros
     es: ¿Qué le _regalamos_ a Carmen por su jubilación?

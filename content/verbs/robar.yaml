@@ -1,7 +1,7 @@
 infinitive: robar
 rank: 257
 publishedAt: 2026-12-14
-image: [raccoon, purse]
+image: [ninja, purse]
 english: [steal, steals, stole, stolen, stealing]
 meanings:
   en: [to steal, to rob]
@@ -12,7 +12,6 @@ meanings:
   pt: [roubar, furtar]
   ru: [красть, грабить]
 synonyms: [hurtar, atracar]
-antonyms: [devolver]
 examples:
   - form: present tu
     es: ¿Por qué siempre me _robas_ las patatas fritas?

@@ -12,7 +12,6 @@ meanings:
   pt: [solicitar, requerer]
   ru: [запрашивать, подавать заявку]
 synonyms: [pedir]
-antonyms: [conceder]
 examples:
   - form: present ellos
     es: Cada año miles de estudiantes _solicitan_ esta beca.

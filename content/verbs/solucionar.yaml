@@ -29,7 +29,7 @@ examples:
     en: The technician sorted out the fault over the phone.
     bg: Техникът отстрани повредата по телефона.
     de: Der Techniker behob die Störung am Telefon.
-    fr: Le technicien a réglé la panne par téléphone.
+    fr: Le technicien a résolu la panne par téléphone.
     it: Il tecnico ha risolto il guasto per telefono.
     pt: O técnico resolveu o defeito por telefone.
     ru: Мастер устранил неполадку по телефону.
@@ -41,7 +41,7 @@ examples:
     fr: Ne t’inquiète pas, nous réglerons ça tous ensemble.
     it: Tranquilla, lo risolveremo tutti insieme.
     pt: Fique tranquila, vamos resolver isso juntos.
-    ru: Не волнуйся, мы решим это все вместе.
+    ru: Не волнуйся, вместе мы это уладим.
 phrases:
   - es: solucionar un malentendido
     en: to clear up a misunderstanding

@@ -43,9 +43,9 @@ examples:
     ru: Сегодня утром будильник не зазвонил.
 phrases:
   - es: sonar a chino
-    en: to be all Greek
+    en: to be all Greek to someone
     bg: звучи ми като на китайски
-    de: böhmische Dörfer sein
+    de: für jemanden böhmische Dörfer sein
     fr: être du chinois
     it: sembrare arabo
     pt: parecer grego

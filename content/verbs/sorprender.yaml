@@ -37,7 +37,7 @@ examples:
     en: We're going to surprise Mum with a cake.
     bg: Ще изненадаме мама с торта.
     de: Wir werden Mama mit einer Torte überraschen.
-    fr: Nous allons faire la surprise d’un gâteau à maman.
+    fr: Nous allons surprendre maman avec un gâteau.
     it: Sorprenderemo la mamma con una torta.
     pt: Vamos surpreender a mamãe com um bolo.
     ru: Мы собираемся удивить маму тортом.

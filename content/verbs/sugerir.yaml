@@ -21,7 +21,7 @@ examples:
     fr: Je vous suggère le merlu, il est très frais.
     it: Vi suggerisco il nasello, è freschissimo.
     pt: Sugiro aos senhores a pescada, está bem fresca.
-    ru: Советую вам хека, он очень свежий.
+    ru: Советую вам взять хека, он очень свежий.
   - form: preterite el
     es: La profesora me _sugirió_ cambiar el título.
     en: The teacher suggested I change the title.

@@ -62,7 +62,7 @@ examples:
     es: No me gusta que _trabajes_ hasta tan tarde.
     en: I don't like you working so late.
     bg: Не ми харесва, че работиш до толкова късно.
-    de: Mir gefällt nicht, dass du bis so spät arbeitest.
+    de: Mir gefällt nicht, dass du abends so lange arbeitest.
     fr: Je n’aime pas que tu travailles si tard.
     it: Non mi piace che tu lavori fino a così tardi.
     pt: Não gosto que você trabalhe até tão tarde.

@@ -5,12 +5,12 @@ image: [health-worker, adhesive-bandage]
 english: [treat, treats, treated, treated, treating]
 meanings:
   en: [to treat, to try, to be about]
-  bg: [отнасям се, опитвам се, лекувам]
+  bg: [отнасям се, опитвам се, разглеждам (тема)]
   de: [behandeln, versuchen, handeln von]
   fr: [traiter, essayer]
   it: [trattare, cercare di, curare]
   pt: [tratar, tentar]
-  ru: [обращаться, пытаться, лечить]
+  ru: [обращаться (с кем-то), пытаться, затрагивать (тему)]
 reflexive: tratarse
 synonyms: [intentar, atender]
 examples:

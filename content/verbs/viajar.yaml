@@ -28,7 +28,7 @@ examples:
     bg: Елена пътува сама из Азия цяла година.
     de: Elena reiste ein Jahr lang allein durch Asien.
     fr: Elena a voyagé seule en Asie pendant un an.
-    it: Elena ha viaggiato da sola per l’Asia per un anno.
+    it: Elena ha viaggiato da sola in Asia per un anno.
     pt: Elena viajou sozinha pela Ásia durante um ano.
     ru: Елена год путешествовала по Азии одна.
   - form: conditional yo
