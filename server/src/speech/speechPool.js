@@ -2,8 +2,9 @@ import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
-// Each worker holds its own copy of the engine, so the thread count bounds memory.
-const THREAD_COUNT = Math.min(availableParallelism(), 4);
+// A worker takes about 35 MB, so these two values bound the pool's share of the process's memory.
+const THREAD_COUNT = Math.min(availableParallelism(), 3);
+const YOUNG_GENERATION_MEGABYTES = 2;
 const IDLE_TIMEOUT_MS = 60_000;
 
 function createWorkers() {
@@ -13,30 +14,33 @@ function createWorkers() {
     minThreads: 0,
     maxThreads: THREAD_COUNT,
     idleTimeout: IDLE_TIMEOUT_MS,
+    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MEGABYTES },
   });
+}
+
+/** The old workers exit first, so that two sets are never in memory together. */
+async function replaceWorkers(workersPromise) {
+  await (await workersPromise).close();
+  return createWorkers();
 }
 
 /**
  * Renders clips in worker threads, which start on the first request. The workers are replaced
  * after every `recycleClipCount` clips, because WebAssembly memory never shrinks.
  */
-export function createSpeechPool({ recycleClipCount = 2000 } = {}) {
-  // Clips queue here rather than in Piscina, so retired workers have no backlog to finish.
+export function createSpeechPool({ recycleClipCount = 5000 } = {}) {
+  // Clips queue here rather than in Piscina, so old workers have no backlog to finish.
   const limitRenders = pLimit(THREAD_COUNT);
-  let workers = createWorkers();
+  let workersPromise = Promise.resolve(createWorkers());
   let clipCount = 0;
-  let retiredWorkersClosed = Promise.resolve();
 
-  function recycleWorkers() {
-    retiredWorkersClosed = Promise.all([retiredWorkersClosed, workers.close()]);
-    workers = createWorkers();
-    clipCount = 0;
-  }
-
-  function runWorker(spokenText) {
-    if (clipCount === recycleClipCount) recycleWorkers();
+  async function runWorker(spokenText) {
+    if (clipCount === recycleClipCount) {
+      workersPromise = replaceWorkers(workersPromise);
+      clipCount = 0;
+    }
     clipCount += 1;
-    return workers.run(spokenText);
+    return (await workersPromise).run(spokenText);
   }
 
   return {
@@ -46,7 +50,7 @@ export function createSpeechPool({ recycleClipCount = 2000 } = {}) {
     },
 
     async close() {
-      await Promise.all([retiredWorkersClosed, workers.close()]);
+      await (await workersPromise).close();
     },
   };
 }
