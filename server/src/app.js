@@ -1,27 +1,15 @@
-import path from 'node:path';
 import fastifyCors from '@fastify/cors';
 import Fastify from 'fastify';
-import { buildCatalogue } from './catalogue/buildCatalogue.js';
+import { loadCatalogue } from './catalogue/loadCatalogue.js';
 import { getUtcDate } from './catalogue/utcDate.js';
-import { loadContent } from './content/loadContent.js';
-import { createMediaLibrary } from './media/mediaLibrary.js';
 import { mediaRoutes } from './media/mediaRoutes.js';
 import { catalogueRoutes } from './routes/catalogueRoutes.js';
 import { handleError, handleNotFound } from './routes/errors.js';
 import { readSettings } from './settings.js';
 
-async function createApp({
-  contentDirectory,
-  mediaCacheDirectory,
-  catalogueDate,
-  logLevel = 'warn',
-}) {
-  const content = loadContent(contentDirectory);
-  const mediaLibrary = await createMediaLibrary({
-    cacheDirectory: mediaCacheDirectory,
-    recordingsDirectory: path.join(contentDirectory, 'recordings'),
-  });
-  const catalogue = buildCatalogue(content, mediaLibrary);
+async function createApp(settings) {
+  const { catalogueDate, logLevel = 'warn' } = settings;
+  const { catalogue, mediaLibrary } = await loadCatalogue(settings);
 
   const app = Fastify({ logger: { level: logLevel }, frameworkErrors: handleError });
   app.setErrorHandler(handleError);
