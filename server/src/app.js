@@ -1,24 +1,44 @@
+import path from 'node:path';
 import fastifyCors from '@fastify/cors';
 import Fastify from 'fastify';
-import { loadCatalogue } from './catalogue/loadCatalogue.js';
+import { createMediaResolver } from './catalogue/mediaResolver.js';
 import { getUtcDate } from './catalogue/utcDate.js';
+import { loadContent } from './content/loadContent.js';
+import { createMediaLibrary } from './media/mediaLibrary.js';
 import { mediaRoutes } from './media/mediaRoutes.js';
 import { catalogueRoutes } from './routes/catalogueRoutes.js';
 import { handleError, handleNotFound } from './routes/errors.js';
 import { readSettings } from './settings.js';
 
-async function createApp(settings) {
-  const { catalogueDate, logLevel = 'warn' } = settings;
-  const { catalogue, mediaLibrary } = await loadCatalogue(settings);
+async function createApp({
+  contentDirectory,
+  mediaCacheDirectory,
+  catalogueDate,
+  logLevel = 'warn',
+}) {
+  const content = loadContent(contentDirectory);
+  const mediaLibrary = await createMediaLibrary({
+    cacheDirectory: mediaCacheDirectory,
+    recordingsDirectory: path.join(contentDirectory, 'recordings'),
+  });
 
-  const app = Fastify({ logger: { level: logLevel }, frameworkErrors: handleError });
+  const app = Fastify({
+    logger: { level: logLevel },
+    // Only errors are logged, so a child logger per request would be wasted work.
+    childLoggerFactory: (logger) => logger,
+    frameworkErrors: handleError,
+  });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
   app.addHook('onClose', () => mediaLibrary.close());
 
   app.register(fastifyCors, { origin: '*', methods: ['GET', 'HEAD'] });
-  app.register(catalogueRoutes, { catalogue, getToday: () => catalogueDate ?? getUtcDate() });
-  app.register(mediaRoutes, { mediaLibrary });
+  app.register(catalogueRoutes, {
+    content,
+    mediaLibrary,
+    getToday: () => catalogueDate ?? getUtcDate(),
+  });
+  app.register(mediaRoutes, { mediaLibrary: createMediaResolver(content.verbs, mediaLibrary) });
   app.get('/health', () => ({ status: 'ok' }));
   return app;
 }

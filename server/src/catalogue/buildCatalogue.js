@@ -27,9 +27,18 @@ function buildSharedFields(verb, mediaLibrary) {
   };
 }
 
-function buildDetailFields(verb, mediaLibrary) {
+export function buildSummary(verb, mediaLibrary) {
+  return {
+    ...buildSharedFields(verb, mediaLibrary),
+    searchForms: listSearchForms(verb.conjugation),
+  };
+}
+
+/** Returns the API's record of `verb`, and registers its clips with `mediaLibrary`. */
+export function buildVerb(verb, mediaLibrary) {
   const { gerund, participle, participleAlternatives, forms } = verb.conjugation;
   return {
+    ...buildSharedFields(verb, mediaLibrary),
     gerund,
     participle,
     participleAlternatives,
@@ -62,7 +71,7 @@ function buildDetailFields(verb, mediaLibrary) {
   };
 }
 
-function buildTenses(tenses) {
+export function buildTenses(tenses) {
   const { forms } = conjugateVerb({ infinitive: SAMPLE_INFINITIVE });
   return tenses.map((tense, index) => ({
     ...tense,
@@ -71,17 +80,11 @@ function buildTenses(tenses) {
   }));
 }
 
-/**
- * Returns the API's `summaries`, `verbs` and `tenses` for the result of `loadContent`, scheduled
- * verbs included. It registers every clip and image, so any media URL resolves from then on.
- */
-export function buildCatalogue(content, mediaLibrary) {
-  const summaries = [];
-  const verbs = [];
-  for (const verb of content.verbs) {
-    const sharedFields = buildSharedFields(verb, mediaLibrary);
-    summaries.push({ ...sharedFields, searchForms: listSearchForms(verb.conjugation) });
-    verbs.push({ ...sharedFields, ...buildDetailFields(verb, mediaLibrary) });
-  }
-  return { summaries, verbs, tenses: buildTenses(content.tenses) };
+/** Returns every record for the result of `loadContent`, scheduled verbs included. */
+export function buildCatalogue({ verbs, tenses }, mediaLibrary) {
+  return {
+    summaries: verbs.map((verb) => buildSummary(verb, mediaLibrary)),
+    verbs: verbs.map((verb) => buildVerb(verb, mediaLibrary)),
+    tenses: buildTenses(tenses),
+  };
 }

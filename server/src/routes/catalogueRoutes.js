@@ -1,15 +1,16 @@
 import fastifyEtag from '@fastify/etag';
 import { z } from 'zod';
+import { buildSummary, buildTenses, buildVerb } from '../catalogue/buildCatalogue.js';
 import { sendError } from './errors.js';
 import { createJsonResponseCache } from './jsonResponseCache.js';
 
 const sinceSchema = z.iso.date().optional();
 
-/** Fastify plugin that serves the verbs of `catalogue` published on or before `getToday()`. */
-export async function catalogueRoutes(app, { catalogue, getToday }) {
-  const { summaries, verbs, tenses } = catalogue;
+/** Fastify plugin that serves the verbs of `content` published on or before `getToday()`. */
+export async function catalogueRoutes(app, { content, mediaLibrary, getToday }) {
+  const { verbs, tenses } = content;
   const verbsById = new Map(verbs.map((verb) => [verb.id, verb]));
-  const publicationDates = [...new Set(summaries.map((summary) => summary.publishedAt))];
+  const publicationDates = [...new Set(verbs.map((verb) => verb.publishedAt))];
   const responseCache = createJsonResponseCache();
 
   await app.register(fastifyEtag);
@@ -21,16 +22,20 @@ export async function catalogueRoutes(app, { catalogue, getToday }) {
     // Keying by the matching dates lets all requests with the same result share one cache entry.
     const today = getToday();
     const dates = publicationDates.filter((date) => date >= since && date <= today);
-    return responseCache.prepareReply(reply, `catalogue ${dates}`, () =>
-      summaries.filter((summary) => dates.includes(summary.publishedAt)),
+    return responseCache.sendJson(reply, `catalogue ${dates}`, () =>
+      verbs
+        .filter((verb) => dates.includes(verb.publishedAt))
+        .map((verb) => buildSummary(verb, mediaLibrary)),
     );
   });
 
   app.get('/verbs/:id', (request, reply) => {
     const verb = verbsById.get(request.params.id);
     if (!verb || verb.publishedAt > getToday()) return reply.callNotFound();
-    return responseCache.prepareReply(reply, `verb ${verb.id}`, () => verb);
+    return responseCache.sendJson(reply, `verb ${verb.id}`, () => buildVerb(verb, mediaLibrary));
   });
 
-  app.get('/tenses', (request, reply) => responseCache.prepareReply(reply, 'tenses', () => tenses));
+  app.get('/tenses', (request, reply) =>
+    responseCache.sendJson(reply, 'tenses', () => buildTenses(tenses)),
+  );
 }

@@ -42,15 +42,20 @@ export function createJsonResponseCache() {
   });
 
   return {
-    /** Sets the headers of `reply` and returns its body. `key` must determine `getValue()`. */
-    async prepareReply(reply, key, getValue) {
+    /** Replies with the JSON of `getValue()`, which must always be the same for the same `key`. */
+    sendJson(reply, key, getValue) {
       const encoding = negotiate(reply.request.headers['accept-encoding'], ENCODINGS);
       const cacheKey = `${encoding} ${key}`;
-      const { headers, body } =
-        responses.get(cacheKey) ??
-        (await responses.fetch(cacheKey, { context: { getValue, encoding } }));
-      reply.headers(headers);
-      return body;
+      const sendResponse = ({ headers, body }) => reply.headers(headers).send(body);
+
+      const response = responses.get(cacheKey);
+      if (response) {
+        sendResponse(response);
+      } else {
+        responses
+          .fetch(cacheKey, { context: { getValue, encoding } })
+          .then(sendResponse, (error) => reply.send(error));
+      }
     },
   };
 }
