@@ -41,7 +41,7 @@ examples:
     fr: Avant, vous n’ouvriez pas aussi le dimanche ?
     it: Prima non aprivate anche la domenica?
     pt: Antes vocês não abriam também aos domingos?
-    ru: Разве раньше вы не открывались и по воскресеньям?
+    ru: Разве раньше вы не работали и по воскресеньям?
   - form: future nosotros
     es: _Abriremos_ otra tienda en Valencia.
     en: We will open another shop in Valencia.

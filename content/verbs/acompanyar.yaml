@@ -12,7 +12,6 @@ meanings:
   pt: [acompanhar]
   ru: [сопровождать, провожать]
 synonyms: [escoltar]
-antonyms: [abandonar]
 examples:
   - form: present tu
     es: ¿Me _acompañas_ a la farmacia?
@@ -31,7 +30,7 @@ examples:
     fr: J’ai accompagné ma grand-mère chez l’ophtalmologue.
     it: Ho accompagnato mia nonna dall’oculista.
     pt: Acompanhei minha avó ao oftalmologista.
-    ru: Я проводил бабушку к окулисту.
+    ru: Я сходил с бабушкой к окулисту.
   - form: future ellos
     es: Dos profesores _acompañarán_ al grupo durante la excursión.
     en: Two teachers will accompany the group on the trip.

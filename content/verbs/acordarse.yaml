@@ -5,7 +5,7 @@ image: [thought-balloon, reminder-ribbon]
 english: [remember, remembers, remembered, remembered, remembering]
 meanings:
   en: [to remember]
-  bg: [спомням си, сещам се]
+  bg: [спомням си, помня, сещам се]
   de: [sich erinnern, an etwas denken]
   fr: [se souvenir, se rappeler]
   it: [ricordarsi]
@@ -44,7 +44,7 @@ examples:
 phrases:
   - es: ahora que me acuerdo
     en: now that I think of it
-    bg: сега като се сетих
+    bg: сега се сещам
     de: da fällt mir ein
     fr: maintenant que j’y pense
     it: ora che ci penso

@@ -2,7 +2,7 @@ infinitive: agradar
 rank: 457
 publishedAt: 2026-12-14
 image: [smiling-face-with-smiling-eyes, tulip]
-english: [be pleasing, is pleasing, was pleasing, been pleasing, being pleasing]
+english: [be pleasing, is pleasing, was pleasing, been pleasing, pleasing]
 kind: gustar
 note:
   en: Agradar is a more formal gustar. The pleasing thing is the subject, and the person is me, te, le and so on (me agrada su compañía).

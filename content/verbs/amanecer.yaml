@@ -1,7 +1,7 @@
 infinitive: amanecer
 rank: 553
 publishedAt: 2027-04-26
-image: [sunrise, bird]
+image: [sunrise, rooster]
 english: [get light, gets light, got light, got light, getting light]
 kind: impersonal
 meanings:

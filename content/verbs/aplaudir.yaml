@@ -34,7 +34,7 @@ examples:
     ru: Мы так аплодировали, что певица вернулась на сцену.
   - form: negativeImperative vosotros
     es: _No aplaudáis_ hasta que termine la sinfonía.
-    en: Don’t clap until the symphony ends, any of you.
+    en: Don’t clap until the symphony ends.
     bg: Не ръкопляскайте, докато не свърши симфонията.
     de: Klatscht nicht, bevor die Sinfonie zu Ende ist.
     fr: N’applaudissez pas avant la fin de la symphonie.

@@ -12,14 +12,14 @@ meanings:
   pt: [arrastar]
   ru: [тащить, волочить, уносить]
 reflexive: arrastrarse
-synonyms: [tirar, remolcar]
+synonyms: [remolcar]
 antonyms: [empujar]
 examples:
   - form: present ellos
     es: Los de arriba _arrastran_ muebles a todas horas.
     en: The people upstairs drag furniture around at all hours.
     bg: Съседите отгоре влачат мебели по всяко време.
-    de: Die Leute von oben rücken zu jeder Tageszeit Möbel.
+    de: Die Leute von oben rücken Tag und Nacht Möbel.
     fr: Les voisins du dessus traînent des meubles à toute heure.
     it: Quelli di sopra trascinano mobili a tutte le ore.
     pt: Os vizinhos de cima arrastam móveis a toda hora.

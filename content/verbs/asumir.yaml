@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [person-raising-hand, briefcase]
 english: [take on, takes on, took on, taken on, taking on]
 meanings:
-  en: [to take on, to accept, to assume]
+  en: [to take on, to accept, to assume (responsibility)]
   bg: [поемам, приемам]
   de: [übernehmen, akzeptieren]
   fr: [assumer, accepter]

@@ -11,7 +11,6 @@ meanings:
   it: [fare il bagno]
   pt: [tomar banho, banhar-se]
   ru: [купаться, принимать ванну]
-synonyms: [lavarse]
 examples:
   - form: present ellos
     es: Los niños _se bañan_ antes de cenar.
@@ -33,7 +32,7 @@ examples:
     ru: Вчера мы искупались в ледяной реке.
   - form: negativeImperative vosotros
     es: _No os bañéis_ si hay bandera roja.
-    en: Don’t go swimming if there is a red flag, any of you.
+    en: Don’t go swimming if there is a red flag.
     bg: Не се къпете, ако има червен флаг.
     de: Geht nicht baden, wenn die rote Flagge weht.
     fr: Ne vous baignez pas si le drapeau est rouge.

@@ -6,9 +6,9 @@ english: [load, loads, loaded, loaded, loading]
 meanings:
   en: [to load, to charge, to carry]
   bg: [товаря, зареждам, нося]
-  de: [laden, beladen, aufladen]
+  de: [laden, aufladen, schleppen]
   fr: [charger, porter]
-  it: [caricare]
+  it: [caricare, portare]
   pt: [carregar]
   ru: [грузить, заряжать, таскать]
 reflexive: cargarse
@@ -27,7 +27,7 @@ examples:
   - form: preterite tu
     es: ¿_Cargaste_ tú solo con todas las bolsas?
     en: Did you carry all the bags by yourself?
-    bg: Сам ли носи всичките торби?
+    bg: Сам ли пренесе всичките торби?
     de: Hast du alle Tüten allein geschleppt?
     fr: Tu as porté tous les sacs tout seul ?
     it: Hai portato tutte le borse da solo?

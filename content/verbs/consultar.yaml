@@ -10,7 +10,7 @@ meanings:
   fr: [consulter]
   it: [consultare]
   pt: [consultar]
-  ru: [консультироваться, справляться]
+  ru: [консультироваться, наводить справки]
 synonyms: [preguntar]
 examples:
   - form: present yo

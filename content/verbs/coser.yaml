@@ -22,7 +22,7 @@ examples:
     fr: Tu me recouds ce bouton, s’il te plaît ?
     it: Mi cuci questo bottone, per favore?
     pt: Você costura este botão para mim, por favor?
-    ru: Пришьёшь мне эту пуговицу, пожалуйста?
+    ru: Ты не пришьёшь мне эту пуговицу?
   - form: preterite yo
     es: Yo misma _cosí_ las cortinas del salón.
     en: I sewed the living-room curtains myself.

@@ -64,7 +64,7 @@ examples:
     es: Podrás conducir cuando _cumplas_ los dieciocho.
     en: You will be able to drive when you turn eighteen.
     bg: Ще можеш да шофираш, когато навършиш осемнайсет.
-    de: Du darfst Auto fahren, wenn du achtzehn wirst.
+    de: Du darfst Auto fahren, wenn du achtzehn bist.
     fr: Tu pourras conduire quand tu auras dix-huit ans.
     it: Potrai guidare quando compirai diciotto anni.
     pt: Você vai poder dirigir quando fizer dezoito anos.

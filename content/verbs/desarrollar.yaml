@@ -40,7 +40,7 @@ examples:
     fr: Développe un peu plus cette idée.
     it: Sviluppa un po’ di più questa idea.
     pt: Desenvolva um pouco mais esta ideia.
-    ru: Развей эту мысль чуть подробнее.
+    ru: Развей эту мысль ещё немного.
 phrases:
   - es: desarrollar una habilidad
     en: to develop a skill

@@ -46,7 +46,7 @@ phrases:
     en: to let the cat out of the bag
     bg: разкривам тайната
     de: die Sache auffliegen lassen
-    fr: dévoiler le pot aux roses
+    fr: vendre la mèche
     it: scoprire gli altarini
     pt: revelar o segredo
     ru: выдавать секрет

@@ -12,7 +12,6 @@ meanings:
   pt: [devolver]
   ru: [возвращать]
 synonyms: [restituir, reembolsar]
-antonyms: [quedarse]
 examples:
   - form: present yo
     es: Mañana te _devuelvo_ los veinte euros.

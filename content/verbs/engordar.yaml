@@ -45,7 +45,7 @@ phrases:
     en: a bit of dirt never hurt anyone
     bg: каквото не те убива, те прави по-силен
     de: Dreck reinigt den Magen
-    fr: ce qui ne tue pas rend plus fort
+    fr: tout ce qui entre fait ventre
     it: quel che non strozza ingrassa
     pt: o que não mata engorda
-    ru: что не убивает, то на пользу
+    ru: всё полезно, что в рот полезло

@@ -11,7 +11,8 @@ meanings:
   it: [aspettare, sperare]
   pt: [esperar, aguardar]
   ru: [ждать, надеяться, ожидать]
-synonyms: [aguardar, confiar]
+reflexive: esperarse
+synonyms: [aguardar]
 examples:
   - form: present yo
     es: Te _espero_ en la puerta del cine.

@@ -12,7 +12,7 @@ meanings:
   it: [esistere]
   pt: [existir]
   ru: [существовать]
-synonyms: [haber, vivir]
+synonyms: [haber]
 examples:
   - form: present ellos
     es: Duérmete, cariño, los monstruos no _existen_.

@@ -13,7 +13,6 @@ meanings:
   ru: [выражать]
 reflexive: expresarse
 synonyms: [manifestar, comunicar]
-antonyms: [callar]
 examples:
   - form: present yo
     es: _Expreso_ mejor mis ideas por escrito.

@@ -2,7 +2,7 @@ infinitive: faltar
 rank: 265
 publishedAt: 2026-12-14
 image: [puzzle-piece, red-question-mark]
-english: [be missing, is missing, was missing, been missing, being missing]
+english: [be missing, is missing, was missing, been missing, missing]
 kind: gustar
 note:
   en: The thing that is missing is the subject, and the person who lacks it is me, te, le and so on (me faltan dos euros). Faltar a means to be absent from something (faltar a clase).

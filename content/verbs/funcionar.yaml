@@ -2,7 +2,7 @@ infinitive: funcionar
 rank: 109
 publishedAt: 2026-12-14
 image: [gear, thumbs-up]
-english: [work, works, worked, worked, working]
+english: [function, functions, functioned, functioned, functioning]
 meanings:
   en: [to work, to function]
   bg: [работя, функционирам]

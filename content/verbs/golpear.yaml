@@ -5,7 +5,7 @@ image: [boxing-glove, collision]
 english: [hit, hits, hit, hit, hitting]
 meanings:
   en: [to hit, to strike, to knock]
-  bg: [удрям, блъскам, чукам]
+  bg: [удрям, блъскам, чукам (на врата)]
   de: [schlagen, klopfen]
   fr: [frapper, cogner]
   it: [colpire, battere]

@@ -17,7 +17,7 @@ antonyms: [desinstalar, desmontar]
 examples:
   - form: present vosotros
     es: ¿También _instaláis_ aparatos de aire acondicionado?
-    en: Do you people also install air conditioners?
+    en: Do you also install air conditioners?
     bg: Монтирате ли и климатици?
     de: Installiert ihr auch Klimaanlagen?
     fr: Vous installez aussi des climatiseurs ?

@@ -2,7 +2,7 @@ infinitive: interesar
 rank: 271
 publishedAt: 2026-12-14
 image: [face-with-monocle, open-book]
-english: [be of interest, is of interest, was of interest, been of interest, being of interest]
+english: [be of interest, is of interest, was of interest, been of interest, proving of interest]
 kind: gustar
 note:
   en: Interesar works like gustar. The interesting thing is the subject, and the person is me, te, le and so on (me interesa el arte, me interesan los idiomas).

@@ -37,7 +37,7 @@ examples:
     bg: Оркестърът ще изпълни творби на Де Файя.
     de: Das Orchester wird Werke von de Falla spielen.
     fr: L’orchestre interprétera des œuvres de Manuel de Falla.
-    it: L’orchestra eseguirà opere di de Falla.
+    it: L’orchestra eseguirà opere di Manuel de Falla.
     pt: A orquestra interpretará obras de Falla.
     ru: Оркестр исполнит произведения де Фальи.
 phrases:

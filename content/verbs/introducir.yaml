@@ -1,7 +1,7 @@
 infinitive: introducir
 rank: 415
 publishedAt: 2027-01-25
-image: [slot-machine, coin]
+image: [ballot-box-with-ballot, down-arrow]
 english: [insert, inserts, inserted, inserted, inserting]
 meanings:
   en: [to insert, to enter (data), to bring in]

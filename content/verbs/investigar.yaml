@@ -25,7 +25,7 @@ examples:
   - form: preterite yo
     es: _Investigué_ un poco antes de comprar el coche.
     en: I did a bit of research before buying the car.
-    bg: Проучих малко, преди да купя колата.
+    bg: Направих малко проучване, преди да купя колата.
     de: Ich habe ein bisschen recherchiert, bevor ich das Auto gekauft habe.
     fr: J’ai fait quelques recherches avant d’acheter la voiture.
     it: Ho fatto qualche ricerca prima di comprare la macchina.

@@ -23,7 +23,7 @@ examples:
     fr: Ça te dérange si je baisse le volet ?
     it: Ti dà fastidio se abbasso la tapparella?
     pt: Você se incomoda se eu abaixar a persiana?
-    ru: Тебе не помешает, если я опущу жалюзи?
+    ru: Ты не против, если я опущу жалюзи?
   - form: preterite ellos
     es: Me _molestaron_ mucho sus comentarios.
     en: His comments really annoyed me.

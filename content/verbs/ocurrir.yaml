@@ -71,7 +71,7 @@ examples:
     ru: Я не допущу, чтобы с тобой случилось что-то плохое.
 phrases:
   - es: ¿Qué te ocurre?
-    en: What’s the matter with you?
+    en: What’s the matter?
     bg: Какво ти е?
     de: Was ist mit dir los?
     fr: Qu’est-ce qui t’arrive ?

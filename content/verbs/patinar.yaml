@@ -28,7 +28,7 @@ examples:
     bg: Моторът поднесе на един мокър завой.
     de: Das Motorrad kam in einer nassen Kurve ins Rutschen.
     fr: La moto a dérapé dans un virage mouillé.
-    it: La moto è slittata su una curva bagnata.
+    it: La moto è slittata in una curva bagnata.
     pt: A moto derrapou em uma curva molhada.
     ru: Мотоцикл занесло на мокром повороте.
   - form: imperfect tu

@@ -1,7 +1,7 @@
 infinitive: pertenecer
 rank: 283
 publishedAt: 2026-12-14
-image: [house-with-garden, name-badge]
+image: [people-hugging, house-with-garden]
 english: [belong, belongs, belonged, belonged, belonging]
 omitTenses: [presentProgressive, imperfectProgressive]
 meanings:

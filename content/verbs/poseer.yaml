@@ -3,6 +3,7 @@ rank: 331
 publishedAt: 2027-01-04
 image: [castle, old-key]
 english: [possess, possesses, possessed, possessed, possessing]
+omitTenses: [presentProgressive, imperfectProgressive]
 meanings:
   en: [to possess, to own]
   bg: [притежавам]

@@ -3,6 +3,7 @@ rank: 211
 publishedAt: 2026-12-14
 image: [strawberry, backhand-index-pointing-left]
 english: [prefer, prefers, preferred, preferred, preferring]
+omitTenses: [presentProgressive, imperfectProgressive]
 meanings:
   en: [to prefer]
   bg: [предпочитам]
@@ -20,7 +21,7 @@ examples:
     de: Sitzt du lieber drinnen oder auf der Terrasse?
     fr: Tu préfères t’asseoir à l’intérieur ou en terrasse ?
     it: Preferisci sederti dentro o all’aperto?
-    pt: Você prefere sentar dentro ou no terraço?
+    pt: Você prefere sentar dentro ou na área externa?
     ru: Ты предпочитаешь сесть внутри или на террасе?
   - form: preterite el
     es: Carmen _prefirió_ no decir nada.

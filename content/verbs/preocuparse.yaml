@@ -44,7 +44,7 @@ examples:
 phrases:
   - es: preocuparse por nada
     en: to worry about nothing
-    bg: тревожа се за нищо
+    bg: тревожа се напразно
     de: sich grundlos Sorgen machen
     fr: s’inquiéter pour rien
     it: preoccuparsi per niente

@@ -19,7 +19,7 @@ examples:
     en: Pollen sets off my allergy every spring.
     bg: Поленът ми предизвиква алергия всяка пролет.
     de: Pollen lösen bei mir jedes Frühjahr eine Allergie aus.
-    fr: Le pollen me provoque des allergies chaque printemps.
+    fr: Le pollen me donne des allergies chaque printemps.
     it: Il polline mi provoca allergia ogni primavera.
     pt: O pólen me provoca alergia toda primavera.
     ru: Пыльца каждую весну вызывает у меня аллергию.

@@ -13,7 +13,6 @@ meanings:
   ru: [жечь, сжигать, обжигать]
 reflexive: quemarse
 synonyms: [incendiar, abrasar]
-antonyms: [apagar]
 examples:
   - form: present el
     es: A mediodía, la arena _quema_ muchísimo.

@@ -12,7 +12,6 @@ meanings:
   pt: [resgatar]
   ru: [спасать, вызволять]
 synonyms: [salvar, liberar]
-antonyms: [abandonar]
 examples:
   - form: present nosotros
     es: En nuestra asociación _rescatamos_ perros abandonados.

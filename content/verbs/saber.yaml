@@ -21,6 +21,7 @@ meanings:
   it: [sapere]
   pt: [saber, ter gosto]
   ru: [знать, уметь, иметь вкус]
+reflexive: saberse
 synonyms: [conocer]
 antonyms: [ignorar, desconocer]
 examples:

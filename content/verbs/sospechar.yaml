@@ -34,7 +34,7 @@ examples:
     ru: Инспектор с самого начала заподозрила садовника.
   - form: imperfect vosotros
     es: ¿De verdad no _sospechabais_ nada?
-    en: Did none of you really suspect anything?
+    en: Did you really not suspect anything?
     bg: Наистина ли нищо не подозирахте?
     de: Habt ihr wirklich nichts geahnt?
     fr: Vous ne vous doutiez vraiment de rien ?

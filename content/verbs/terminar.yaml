@@ -66,7 +66,7 @@ examples:
     bg: Когато свършите, оставете теста на бюрото ми.
     de: Wenn ihr fertig seid, legt die Prüfung auf meinen Tisch.
     fr: Quand vous aurez fini, posez votre copie sur mon bureau.
-    it: Quando finite, lasciate il compito sulla mia cattedra.
+    it: Quando finite, lasciate il compito sulla cattedra.
     pt: Quando vocês terminarem, deixem a prova na minha mesa.
     ru: Когда закончите, оставьте работу у меня на столе.
 phrases:

@@ -1,7 +1,7 @@
 infinitive: transformar
 rank: 385
 publishedAt: 2026-12-14
-image: [magic-wand, jack-o-lantern]
+image: [bug, butterfly]
 english: [transform, transforms, transformed, transformed, transforming]
 meanings:
   en: [to transform, to turn into]
@@ -13,7 +13,6 @@ meanings:
   ru: [преображать, превращать]
 reflexive: transformarse
 synonyms: [convertir, cambiar]
-antonyms: [conservar]
 examples:
   - form: present ellos
     es: Estos molinos _transforman_ el viento en electricidad.
