@@ -5,7 +5,7 @@ image: [crystal-ball, red-question-mark]
 english: [guess, guesses, guessed, guessed, guessing]
 meanings:
   en: [to guess, to foretell]
-  bg: [познавам, отгатвам, предсказвам]
+  bg: [отгатвам, познавам, предсказвам]
   de: [erraten, raten, wahrsagen]
   fr: [deviner, prédire]
   it: [indovinare, predire]

@@ -37,7 +37,7 @@ examples:
     bg: Дядо ми се бръснеше с бръснач и четка.
     de: Mein Opa rasierte sich mit Rasiermesser und Pinsel.
     fr: Mon grand-père se rasait au coupe-chou et au blaireau.
-    it: Mio nonno si radeva con rasoio e pennello.
+    it: Mio nonno si radeva con rasoio a mano libera e pennello.
     pt: Meu avô se barbeava com navalha e pincel.
     ru: Мой дедушка брился опасной бритвой с помазком.
 phrases:

@@ -36,7 +36,7 @@ examples:
   - form: future nosotros
     es: Te _animaremos_ desde la línea de meta.
     en: We’ll cheer you on from the finish line.
-    bg: Ще те подкрепяме от финала.
+    bg: Ще те подкрепяме от финалната линия.
     de: Wir werden dich von der Ziellinie aus anfeuern.
     fr: Nous t’encouragerons depuis la ligne d’arrivée.
     it: Faremo il tifo per te dal traguardo.

@@ -10,7 +10,7 @@ meanings:
   fr: [réussir, approuver]
   it: [superare, approvare]
   pt: [passar em, aprovar]
-  ru: [сдавать экзамен, одобрять]
+  ru: [успешно сдавать экзамен, одобрять]
 synonyms: [superar, autorizar]
 antonyms: [suspender, rechazar]
 examples:

@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [tent, hammer-and-wrench]
 english: [assemble, assembles, assembled, assembled, assembling]
 meanings:
-  en: [to assemble, to arm, to kick up]
+  en: [to assemble, to arm, to kick up a fuss]
   bg: [сглобявам, въоръжавам, вдигам шум]
   de: [zusammenbauen, bewaffnen, Krach machen]
   fr: [monter, armer, faire du tapage]
@@ -22,7 +22,7 @@ examples:
     de: Was für einen Krach ihr jedes Mal macht, wenn ihr kommt!
     fr: Quel vacarme vous faites chaque fois que vous venez !
     it: Che baccano fate ogni volta che venite!
-    pt: Que bagunça vocês fazem toda vez que vêm!
+    pt: Que barulheira vocês fazem toda vez que vêm!
     ru: Ну и шум вы поднимаете каждый раз, когда приходите!
   - form: preterite el
     es: El rey _armó_ a los campesinos para defender la ciudad.

@@ -1,7 +1,7 @@
 infinitive: atacar
 rank: 309
 publishedAt: 2026-12-14
-image: [person-fencing, collision]
+image: [person-fencing mirrored, collision]
 english: [attack, attacks, attacked, attacked, attacking]
 meanings:
   en: [to attack]

@@ -11,7 +11,6 @@ meanings:
   it: [spazzare]
   pt: [varrer]
   ru: [подметать, мести]
-synonyms: [limpiar]
 examples:
   - form: present tu
     es: Tú _barres_ y yo friego los platos.
@@ -25,7 +24,7 @@ examples:
   - form: preterite ellos
     es: Después de la fiesta, los vecinos _barrieron_ la plaza.
     en: After the party, the residents swept the square.
-    bg: След празника съседите пометоха площада.
+    bg: След празника жителите изметоха площада.
     de: Nach dem Fest fegten die Anwohner den Platz.
     fr: Après la fête, les habitants ont balayé la place.
     it: Dopo la festa gli abitanti hanno spazzato la piazza.

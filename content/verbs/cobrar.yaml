@@ -6,7 +6,7 @@ english: [charge, charges, charged, charged, charging]
 meanings:
   en: [to charge, to get paid, to collect]
   bg: [таксувам, получавам заплата]
-  de: [verlangen, verdienen, kassieren]
+  de: [Geld verlangen, verdienen, kassieren]
   fr: [faire payer, toucher, encaisser]
   it: [far pagare, riscuotere, incassare]
   pt: [cobrar, receber]

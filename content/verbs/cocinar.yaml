@@ -37,7 +37,7 @@ examples:
     bg: Какво готвите, че мирише толкова хубаво?
     de: Was kocht ihr da, das so gut riecht?
     fr: Qu’est-ce que vous cuisinez qui sent si bon ?
-    it: Cosa state cucinando, che c’è un così buon profumo?
+    it: Cosa state cucinando? Che buon profumo!
     pt: O que vocês estão cozinhando que cheira tão bem?
     ru: Что вы готовите? Так вкусно пахнет!
 phrases:

@@ -16,7 +16,7 @@ examples:
   - form: present nosotros
     es: Los lunes _comentamos_ el partido en la oficina.
     en: On Mondays we discuss the match at the office.
-    bg: В понеделник обсъждаме мача в офиса.
+    bg: Всеки понеделник обсъждаме мача в офиса.
     de: Montags sprechen wir im Büro über das Spiel.
     fr: Le lundi, nous commentons le match au bureau.
     it: Il lunedì commentiamo la partita in ufficio.

@@ -47,7 +47,7 @@ phrases:
     en: to make a full confession
     bg: правя пълни самопризнания
     de: ein volles Geständnis ablegen
-    fr: passer aux aveux complets
+    fr: faire des aveux complets
     it: confessare tutto
     pt: confessar tudo
     ru: сознаться во всём

@@ -1,9 +1,9 @@
 infinitive: conocer
 rank: 27
 publishedAt: 2026-12-14
-image: [handshake, name-badge]
-english: [know, knows, knew, known, knowing]
-englishByTense: { preterite: met }
+image: [handshake, slightly-smiling-face]
+english: [know, knows, knew, known, getting to know]
+englishByTense: { preterite: met, imperative: get to know, negativeImperative: get to know }
 note:
   en: Use conocer for people, places and things you are familiar with, and saber for facts and skills. In the preterite it often means “met for the first time”.
   bg: Conocer се използва за хора, места и неща, които познаваме, а saber – за факти и умения. В минало свършено време често означава „запознах се“.
@@ -11,7 +11,7 @@ note:
   fr: Conocer s’emploie pour les personnes, les lieux et les choses que l’on connaît, saber pour les faits et les savoir-faire. Au passé simple, il signifie souvent « faire la connaissance de ».
   it: Conocer si usa per persone, luoghi e cose che si conoscono, saber per fatti e abilità. Al passato remoto significa spesso «incontrare per la prima volta».
   pt: Conocer é usado para pessoas, lugares e coisas que conhecemos, e saber para fatos e habilidades. No pretérito, costuma significar “encontrar pela primeira vez”.
-  ru: Conocer говорят о знакомых людях, местах и вещах, а saber — о фактах и умениях. В простом прошедшем времени часто значит «познакомиться».
+  ru: Conocer употребляют, когда речь идёт о знакомых людях, местах и вещах, а saber — о фактах и умениях. В простом прошедшем времени часто значит «познакомиться».
 meanings:
   en: [to know, to meet]
   bg: [познавам, запознавам се]

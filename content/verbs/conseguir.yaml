@@ -10,9 +10,9 @@ meanings:
   fr: [obtenir, réussir à]
   it: [ottenere, riuscire a]
   pt: [conseguir, obter]
-  ru: [получать, добиваться, доставать]
+  ru: [получать, добиваться, удаваться]
 synonyms: [lograr, obtener, alcanzar]
-antonyms: [perder, fracasar]
+antonyms: [perder]
 examples:
   - form: present yo
     es: No _consigo_ abrir este bote de aceitunas.
@@ -55,7 +55,7 @@ examples:
     en: The firefighters are managing to bring the fire under control.
     bg: Пожарникарите успяват да овладеят пожара.
     de: Der Feuerwehr gelingt es allmählich, den Brand unter Kontrolle zu bringen.
-    fr: Les pompiers sont en train de parvenir à maîtriser l’incendie.
+    fr: Les pompiers parviennent peu à peu à maîtriser l’incendie.
     it: I pompieri stanno riuscendo a domare l’incendio.
     pt: Os bombeiros estão conseguindo controlar o incêndio.
     ru: Пожарным постепенно удаётся взять огонь под контроль.

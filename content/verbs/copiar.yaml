@@ -12,7 +12,6 @@ meanings:
   pt: [copiar, colar na prova]
   ru: [копировать, списывать, переписывать]
 synonyms: [imitar, reproducir]
-antonyms: [inventar]
 examples:
   - form: present el
     es: Mi hermana pequeña _copia_ todo lo que hago.

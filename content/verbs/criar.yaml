@@ -12,7 +12,7 @@ meanings:
   pt: [criar]
   ru: [растить, воспитывать, разводить]
 reflexive: criarse
-synonyms: [educar, cuidar]
+synonyms: [educar]
 examples:
   - form: present ellos
     es: Mis tíos _crían_ cabras en la sierra.

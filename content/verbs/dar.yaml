@@ -40,7 +40,7 @@ examples:
     de: Meine Oma gab uns immer heimlich Bonbons.
     fr: Ma grand-mère nous donnait toujours des bonbons en cachette.
     it: Mia nonna ci dava sempre le caramelle di nascosto.
-    pt: Minha avó sempre nos dava balas escondido.
+    pt: Minha avó sempre nos dava balas às escondidas.
     ru: Бабушка всегда тайком давала нам конфеты.
   - form: future nosotros
     es: Le _daremos_ una respuesta el lunes, señora.

@@ -34,7 +34,7 @@ examples:
     ru: На вчерашнем совещании мы определили цели.
   - form: conditional tu
     es: ¿Cómo _definirías_ tu estilo de vestir?
-    en: How would you define your dress style?
+    en: How would you define your style of dress?
     bg: Как би определил стила си на обличане?
     de: Wie würdest du deinen Kleidungsstil definieren?
     fr: Comment définirais-tu ton style vestimentaire ?

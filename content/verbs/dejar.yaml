@@ -4,15 +4,15 @@ publishedAt: 2026-12-14
 image: [luggage, footprints]
 english: [leave, leaves, left, left, leaving]
 meanings:
-  en: [to leave, to let, to lend]
-  bg: [оставям, позволявам, давам назаем]
-  de: [lassen, verlassen, leihen]
-  fr: [laisser, quitter, prêter]
-  it: [lasciare, permettere, prestare]
-  pt: [deixar, emprestar]
-  ru: [оставлять, позволять, одалживать]
+  en: [to leave, to let, to stop doing]
+  bg: [оставям, позволявам, преставам]
+  de: [lassen, verlassen, aufhören]
+  fr: [laisser, quitter, arrêter de]
+  it: [lasciare, permettere, smettere]
+  pt: [deixar, parar de]
+  ru: [оставлять, позволять, переставать]
 reflexive: dejarse
-synonyms: [abandonar, permitir, prestar]
+synonyms: [abandonar, permitir]
 antonyms: [coger]
 examples:
   - form: present yo

@@ -24,7 +24,7 @@ examples:
   - form: preterite yo
     es: _Dependí_ de mis padres hasta los veinticinco años.
     en: I depended on my parents until I was twenty-five.
-    bg: Бях зависим от родителите си до двайсет и пет години.
+    bg: Бях зависим от родителите си, докато навърших двайсет и пет години.
     de: Bis ich fünfundzwanzig war, war ich von meinen Eltern abhängig.
     fr: J’ai dépendu de mes parents jusqu’à vingt-cinq ans.
     it: Sono dipeso dai miei genitori fino ai venticinque anni.
@@ -43,7 +43,7 @@ phrases:
   - es: depende de ti
     en: it’s up to you
     bg: от теб зависи
-    de: es liegt an dir
+    de: das hängt von dir ab
     fr: ça dépend de toi
     it: dipende da te
     pt: depende de você

@@ -15,14 +15,14 @@ reflexive: echarse
 synonyms: [tirar, verter, expulsar]
 examples:
   - form: present tu
-    es: ¿Le _echas_ cebolla a la tortilla?
-    en: Do you put onion in your Spanish omelette?
-    bg: Слагаш ли лук в тортилята?
-    de: Tust du Zwiebeln in die Tortilla?
-    fr: Tu mets de l’oignon dans la tortilla ?
-    it: Ci metti la cipolla nella tortilla?
-    pt: Você põe cebola na tortilha?
-    ru: Ты кладёшь лук в тортилью?
+    es: ¿Me _echas_ un poco más de agua?
+    en: Can you pour me a little more water?
+    bg: Ще ми сипеш ли още малко вода?
+    de: Gießt du mir noch etwas Wasser ein?
+    fr: Tu me verses encore un peu d’eau ?
+    it: Mi versi ancora un po’ d’acqua?
+    pt: Você me serve mais um pouco de água?
+    ru: Нальёшь мне ещё немного воды?
   - form: preterite ellos
     es: Nos _echaron_ de la biblioteca por hacer ruido.
     en: They threw us out of the library for making a noise.
@@ -38,7 +38,7 @@ examples:
     bg: Ще сложа още дърва в камината.
     de: Ich werde noch Holz im Kamin nachlegen.
     fr: Je vais remettre du bois dans la cheminée.
-    it: Vado a mettere altra legna nel camino.
+    it: Adesso metto altra legna nel camino.
     pt: Vou pôr mais lenha na lareira.
     ru: Я подброшу ещё дров в камин.
 phrases:

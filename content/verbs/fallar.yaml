@@ -5,9 +5,9 @@ image: [goal-net, cross-mark]
 english: [fail, fails, failed, failed, failing]
 meanings:
   en: [to fail, to miss, to let down]
-  bg: [отказвам да работя, пропускам, подвеждам]
+  bg: [провалям се, пропускам, подвеждам]
   de: [versagen, verfehlen, im Stich lassen]
-  fr: [lâcher, rater, faire faux bond]
+  fr: [rater, lâcher, faire faux bond]
   it: [fallire, sbagliare, deludere]
   pt: [falhar, errar, decepcionar]
   ru: [давать сбой, промахиваться, подводить]
@@ -20,7 +20,7 @@ examples:
     bg: Тази рецепта за кекс винаги се получава.
     de: Dieses Kuchenrezept gelingt immer.
     fr: Cette recette de gâteau ne rate jamais.
-    it: Questa ricetta del pan di Spagna non fallisce mai.
+    it: Questa ricetta del pan di Spagna riesce sempre.
     pt: Esta receita de bolo nunca falha.
     ru: Этот рецепт бисквита никогда не подводит.
   - form: preterite yo

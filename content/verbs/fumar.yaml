@@ -24,7 +24,7 @@ examples:
   - form: preterite el
     es: Mi padre _fumó_ en pipa durante treinta años.
     en: My father smoked a pipe for thirty years.
-    bg: Баща ми пуши лула в продължение на трийсет години.
+    bg: Баща ми е пушил лула в продължение на трийсет години.
     de: Mein Vater hat dreißig Jahre lang Pfeife geraucht.
     fr: Mon père a fumé la pipe pendant trente ans.
     it: Mio padre ha fumato la pipa per trent’anni.

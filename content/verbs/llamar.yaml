@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [telephone-receiver, speech-balloon]
 english: [call, calls, called, called, calling]
 meanings:
-  en: [to call, to phone, to knock]
+  en: [to call, to ring, to knock]
   bg: [викам, обаждам се, наричам]
   de: [rufen, anrufen, nennen]
   fr: [appeler, téléphoner, frapper à la porte]

@@ -5,7 +5,7 @@ image: [rooster, yawning-face]
 english: [get up early, gets up early, got up early, got up early, getting up early]
 meanings:
   en: [to get up early]
-  bg: [ставам рано, подранявам]
+  bg: [ставам рано]
   de: [früh aufstehen]
   fr: [se lever tôt]
   it: [alzarsi presto]

@@ -2,7 +2,7 @@ infinitive: mantener
 rank: 45
 publishedAt: 2026-12-14
 image: [person-in-lotus-position, balance-scale]
-english: [maintain, maintains, maintained, maintained, maintaining]
+english: [keep, keeps, kept, kept, keeping]
 meanings:
   en: [to keep, to maintain, to support]
   bg: [поддържам, запазвам, издържам]
@@ -13,7 +13,6 @@ meanings:
   ru: [поддерживать, сохранять, содержать]
 reflexive: mantenerse
 synonyms: [conservar, sostener]
-antonyms: [abandonar]
 examples:
   - form: present el
     es: Este termo _mantiene_ el café caliente durante horas.
@@ -27,12 +26,12 @@ examples:
   - form: preterite nosotros
     es: _Mantuvimos_ el contacto después de la universidad.
     en: We kept in touch after university.
-    bg: Запазихме връзка след университета.
+    bg: Поддържахме връзка след университета.
     de: Wir sind nach dem Studium in Kontakt geblieben.
     fr: Nous avons gardé le contact après l’université.
     it: Abbiamo mantenuto i contatti dopo l’università.
     pt: Mantivemos contato depois da faculdade.
-    ru: После университета мы сохранили связь.
+    ru: После университета мы поддерживали связь.
   - form: imperfect yo
     es: Con aquel sueldo yo _mantenía_ a toda la familia.
     en: I used to support the whole family on that wage.

@@ -25,14 +25,14 @@ examples:
     pt: Já coloco o frango no forno?
     ru: Мне уже ставить курицу в духовку?
   - form: preterite el
-    es: Sara _metió_ un gol en el último minuto.
-    en: Sara scored a goal in the last minute.
-    bg: Сара вкара гол в последната минута.
-    de: Sara hat in der letzten Minute ein Tor geschossen.
-    fr: Sara a marqué un but à la dernière minute.
-    it: Sara ha segnato un gol all’ultimo minuto.
-    pt: Sara marcou um gol no último minuto.
-    ru: Сара забила гол на последней минуте.
+    es: Sara _metió_ las llaves en el bolso.
+    en: Sara put the keys in her bag.
+    bg: Сара пъхна ключовете в чантата си.
+    de: Sara hat die Schlüssel in die Handtasche gesteckt.
+    fr: Sara a mis les clés dans son sac.
+    it: Sara ha messo le chiavi nella borsa.
+    pt: Sara colocou as chaves na bolsa.
+    ru: Сара положила ключи в сумку.
   - form: imperative vosotros
     es: _Meted_ las mochilas en el maletero.
     en: Put your rucksacks in the boot.
@@ -51,3 +51,11 @@ phrases:
     it: fare una gaffe
     pt: dar um fora
     ru: сесть в лужу
+  - es: meter un gol
+    en: to score a goal
+    bg: вкарвам гол
+    de: ein Tor schießen
+    fr: marquer un but
+    it: segnare un gol
+    pt: marcar um gol
+    ru: забить гол

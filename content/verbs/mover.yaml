@@ -13,7 +13,6 @@ meanings:
   ru: [двигать, шевелить]
 reflexive: moverse
 synonyms: [desplazar, trasladar]
-antonyms: [detener]
 examples:
   - form: present el
     es: Mi perra _mueve_ la cola cuando me ve.

@@ -40,7 +40,7 @@ examples:
     fr: N’oubliez pas d’apporter votre maillot de bain demain.
     it: Non dimenticate di portare il costume domani.
     pt: Não esqueçam de trazer a roupa de banho amanhã.
-    ru: Не забудьте завтра принести купальники.
+    ru: Не забудьте завтра принести купальные костюмы.
 phrases:
   - es: ¡Olvídalo!
     en: Forget it!

@@ -22,7 +22,7 @@ examples:
     fr: Certains souvenirs restent intacts toute la vie.
     it: Alcuni ricordi rimangono intatti per tutta la vita.
     pt: Algumas lembranças permanecem intactas a vida toda.
-    ru: Некоторые воспоминания остаются яркими на всю жизнь.
+    ru: Некоторые воспоминания остаются неизменными на всю жизнь.
   - form: preterite nosotros
     es: Aquella noche _permanecimos_ en el refugio hasta el amanecer.
     en: That night we stayed in the shelter until dawn.
@@ -40,7 +40,7 @@ examples:
     fr: La piscine restera fermée pour travaux.
     it: La piscina rimarrà chiusa per lavori.
     pt: A piscina permanecerá fechada para obras.
-    ru: Бассейн будет оставаться закрытым на ремонт.
+    ru: Бассейн будет закрыт на ремонт.
 phrases:
   - es: permanecer en silencio
     en: to remain silent

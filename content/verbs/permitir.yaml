@@ -79,7 +79,7 @@ phrases:
     pt: se o tempo permitir
     ru: если позволит погода
   - es: permitirse el lujo de
-    en: to afford the luxury of
+    en: to allow oneself the luxury of
     bg: позволявам си лукса да
     de: sich den Luxus leisten
     fr: se permettre le luxe de

@@ -13,7 +13,6 @@ meanings:
   ru: [готовить, подготавливать]
 reflexive: prepararse
 synonyms: [organizar, disponer]
-antonyms: [improvisar]
 examples:
   - form: present tu
     es: ¿_Preparas_ tú los bocadillos para la excursión?

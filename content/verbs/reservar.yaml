@@ -11,6 +11,7 @@ meanings:
   it: [prenotare, riservare]
   pt: [reservar]
   ru: [бронировать, откладывать]
+reflexive: reservarse
 synonyms: [guardar, apartar]
 antonyms: [cancelar]
 examples:

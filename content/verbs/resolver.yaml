@@ -12,7 +12,6 @@ meanings:
   pt: [resolver]
   ru: [решать, разрешать]
 synonyms: [solucionar, aclarar]
-antonyms: [complicar]
 examples:
   - form: present el
     es: El dinero no lo _resuelve_ todo.

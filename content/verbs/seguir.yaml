@@ -79,7 +79,7 @@ phrases:
     ru: идти всё время прямо
   - es: seguirle la corriente a alguien
     en: to humour someone
-    bg: вървя по гайдата на някого
+    bg: пригласям на някого
     de: jemandem nach dem Mund reden
     fr: entrer dans le jeu de quelqu’un
     it: assecondare qualcuno

@@ -1,7 +1,7 @@
 infinitive: señalar
 rank: 81
 publishedAt: 2026-12-14
-image: [backhand-index-pointing-left, world-map]
+image: [backhand-index-pointing-left mirrored, world-map]
 english: [point out, points out, pointed out, pointed out, pointing out]
 meanings:
   en: [to point out, to point at, to mark]

@@ -2,9 +2,9 @@ infinitive: surgir
 rank: 291
 publishedAt: 2026-12-14
 image: [hatching-chick, light-bulb]
-english: [arise, arises, arose, arisen, arising]
+english: [emerge, emerges, emerged, emerged, emerging]
 meanings:
-  en: [to arise, to come up, to emerge]
+  en: [to emerge, to arise, to come up]
   bg: [възниквам, изниквам]
   de: [entstehen, auftauchen]
   fr: [surgir, apparaître]
@@ -38,7 +38,7 @@ examples:
     bg: Изникна ми проблем и ще закъснея.
     de: Mir ist etwas dazwischengekommen, ich werde mich verspäten.
     fr: J’ai eu un contretemps et j’arriverai en retard.
-    it: Mi è sorto un problema e arriverò tardi.
+    it: È sorto un problema e arriverò tardi.
     pt: Surgiu um problema e vou chegar atrasado.
     ru: У меня возникла проблема, и я опоздаю.
 phrases:
