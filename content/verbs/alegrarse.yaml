@@ -2,7 +2,7 @@ infinitive: alegrarse
 rank: 510
 publishedAt: 2026-12-14
 image: [smiling-face-with-smiling-eyes, raising-hands]
-english: [be glad, is glad, was glad, been glad, being glad]
+english: [be glad, is glad, was glad, been glad, feeling glad]
 meanings:
   en: [to be glad, to be happy]
   bg: [радвам се]

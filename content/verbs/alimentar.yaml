@@ -36,7 +36,7 @@ examples:
     es: Aquel huerto _alimentaba_ a toda la familia.
     en: That vegetable garden used to feed the whole family.
     bg: Онази градина изхранваше цялото семейство.
-    de: Jener Gemüsegarten ernährte die ganze Familie.
+    de: Dieser Gemüsegarten ernährte früher die ganze Familie.
     fr: Ce potager nourrissait toute la famille.
     it: Quell’orto sfamava tutta la famiglia.
     pt: Aquela horta alimentava a família inteira.

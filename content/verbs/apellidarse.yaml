@@ -12,7 +12,6 @@ meanings:
   it: [chiamarsi di cognome]
   pt: [ter o sobrenome]
   ru: [носить фамилию]
-synonyms: [llamarse]
 examples:
   - form: present yo
     es: _Me apellido_ Vega, con uve.

@@ -2,7 +2,7 @@ infinitive: apetecer
 rank: 252
 publishedAt: 2026-12-14
 image: [face-savoring-food, ice-cream]
-english: [appeal, appeals, appealed, appealed, appealing]
+english: [be appealing, is appealing, was appealing, been appealing, appealing]
 kind: gustar
 note:
   en: 'Works like gustar: the thing you fancy is the subject, and the person is me, te, le, nos, os or les. Me apetece un café means “I feel like a coffee”.'

@@ -12,7 +12,7 @@ meanings:
   pt: [aplicar]
   ru: [применять, наносить]
 reflexive: aplicarse
-synonyms: [emplear, poner]
+synonyms: [emplear]
 examples:
   - form: present nosotros
     es: Aquí _aplicamos_ las mismas normas a todos.
@@ -26,7 +26,7 @@ examples:
   - form: preterite ellos
     es: En la caja no me _aplicaron_ el descuento.
     en: They didn’t apply my discount at the till.
-    bg: На касата не ми начислиха отстъпката.
+    bg: На касата не ми направиха отстъпката.
     de: An der Kasse haben sie mir den Rabatt nicht abgezogen.
     fr: À la caisse, ils ne m’ont pas appliqué la réduction.
     it: Alla cassa non mi hanno applicato lo sconto.

@@ -5,7 +5,7 @@ image: [woman-detective, red-question-mark]
 english: [find out, finds out, found out, found out, finding out]
 meanings:
   en: [to find out]
-  bg: [разбирам, установявам]
+  bg: [узнавам, установявам, разбирам]
   de: [herausfinden]
   fr: [découvrir, se renseigner sur]
   it: [scoprire, accertare]

@@ -34,7 +34,7 @@ examples:
   - form: conditional yo
     es: Yo nunca _me casaría_ por dinero.
     en: I would never marry for money.
-    bg: Никога не бих се оженил за пари.
+    bg: Никога не бих се оженил заради пари.
     de: Ich würde nie des Geldes wegen heiraten.
     fr: Moi, je ne me marierais jamais pour l’argent.
     it: Io non mi sposerei mai per soldi.

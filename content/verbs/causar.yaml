@@ -12,7 +12,6 @@ meanings:
   pt: [causar]
   ru: [вызывать, причинять]
 synonyms: [provocar, producir, ocasionar]
-antonyms: [evitar]
 examples:
   - form: present ellos
     es: Las distracciones al volante _causan_ muchos accidentes.
@@ -22,7 +21,7 @@ examples:
     fr: Les distractions au volant causent de nombreux accidents.
     it: Le distrazioni al volante causano molti incidenti.
     pt: As distrações ao volante causam muitos acidentes.
-    ru: Невнимательность за рулём вызывает много аварий.
+    ru: Невнимательность за рулём становится причиной многих аварий.
   - form: preterite el
     es: El granizo _causó_ graves daños en los viñedos.
     en: The hail caused serious damage to the vineyards.
@@ -36,7 +35,7 @@ examples:
     es: Siento las molestias que os _he causado_.
     en: I’m sorry for the trouble I’ve caused you all.
     bg: Съжалявам за неудобствата, които ви причиних.
-    de: Die Umstände, die ich euch gemacht habe, tun mir leid.
+    de: Entschuldigt die Umstände, die ich euch gemacht habe.
     fr: Je suis désolé du dérangement que je vous ai causé.
     it: Mi dispiace per il disturbo che vi ho causato.
     pt: Sinto muito pelo incômodo que causei a vocês.

@@ -12,7 +12,6 @@ meanings:
   pt: [contar]
   ru: [рассказывать, считать]
 synonyms: [narrar, relatar]
-antonyms: [callar]
 examples:
   - form: present el
     es: Mi hija ya _cuenta_ hasta cien.
@@ -60,7 +59,7 @@ examples:
     pt: Estamos contando os dias para as férias.
     ru: Мы считаем дни до отпуска.
   - form: presentSubjunctive vosotros
-    es: Quiero que me _contéis_ todo sobre la boda.
+    es: Quiero que me lo _contéis_ todo sobre la boda.
     en: I want you all to tell me everything about the wedding.
     bg: Искам да ми разкажете всичко за сватбата.
     de: Ich will, dass ihr mir alles über die Hochzeit erzählt.

@@ -6,7 +6,7 @@ english: [hire, hires, hired, hired, hiring]
 meanings:
   en: [to hire, to sign up for]
   bg: [наемам, сключвам договор за]
-  de: [einstellen, abschließen]
+  de: [einstellen, (einen Vertrag) abschließen]
   fr: [embaucher, souscrire]
   it: [assumere, stipulare]
   pt: [contratar]

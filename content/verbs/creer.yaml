@@ -53,7 +53,7 @@ examples:
     ru: Без фотографии друзья мне не поверят.
   - form: presentProgressive el
     es: Por fin el equipo _está creyendo_ en sus posibilidades.
-    en: The team is finally starting to believe in its chances.
+    en: The team is finally believing in itself.
     bg: Най-сетне отборът вярва във възможностите си.
     de: Endlich glaubt die Mannschaft an ihre Chancen.
     fr: L’équipe croit enfin en ses chances.
@@ -80,7 +80,7 @@ phrases:
     ru: Ещё бы!
   - es: ver para creer
     en: seeing is believing
-    bg: да не повярваш на очите си
+    bg: око да види, ръка да пипне
     de: das muss man gesehen haben, um es zu glauben
     fr: il faut le voir pour le croire
     it: vedere per credere

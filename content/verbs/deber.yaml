@@ -84,7 +84,7 @@ phrases:
     fr: devoir un service
     it: dovere un favore
     pt: dever um favor
-    ru: быть обязанным за услугу
+    ru: быть в долгу за услугу
   - es: como debe ser
     en: as it should be
     bg: както си му е редът

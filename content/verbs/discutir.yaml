@@ -1,7 +1,7 @@
 infinitive: discutir
 rank: 342
 publishedAt: 2026-12-14
-image: [right-anger-bubble, speaking-head]
+image: [speaking-head, right-anger-bubble]
 english: [argue, argues, argued, argued, arguing]
 meanings:
   en: [to argue, to discuss]

@@ -1,7 +1,7 @@
 infinitive: disparar
 rank: 246
 publishedAt: 2026-12-14
-image: [water-pistol, bullseye]
+image: [water-pistol mirrored, bullseye]
 english: [shoot, shoots, shot, shot, shooting]
 meanings:
   en: [to shoot, to fire]

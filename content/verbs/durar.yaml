@@ -6,12 +6,12 @@ english: [last, lasts, lasted, lasted, lasting]
 omitTenses: [imperative, negativeImperative]
 meanings:
   en: [to last]
-  bg: [трая, продължавам]
+  bg: [трая, продължавам, издържам]
   de: [dauern, halten]
   fr: [durer]
   it: [durare]
   pt: [durar]
-  ru: [длиться, продолжаться]
+  ru: [длиться, продолжаться, держаться]
 synonyms: [prolongarse, perdurar]
 examples:
   - form: present el

@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [face-holding-back-tears, sparkling-heart]
 english: [get emotional, gets emotional, got emotional, got emotional, getting emotional]
 meanings:
-  en: [to be moved, to get emotional, to get excited]
+  en: [to get emotional, to be moved, to get excited]
   bg: [вълнувам се, трогвам се]
   de: [gerührt sein, sich begeistern]
   fr: [être ému, s’enthousiasmer]
@@ -21,7 +21,7 @@ examples:
     fr: Je suis ému chaque fois que j’entends cette chanson.
     it: Mi emoziono ogni volta che sento quella canzone.
     pt: Eu me emociono toda vez que ouço essa música.
-    ru: Я волнуюсь каждый раз, когда слышу эту песню.
+    ru: Эта песня трогает меня каждый раз, когда я её слышу.
   - form: preterite ellos
     es: Los abuelos _se emocionaron_ al ver al bebé.
     en: The grandparents were moved when they saw the baby.

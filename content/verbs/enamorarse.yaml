@@ -16,7 +16,7 @@ examples:
   - form: present tu
     es: Siempre _te enamoras_ de la persona equivocada.
     en: You always fall in love with the wrong person.
-    bg: Винаги се влюбваш в грешния човек.
+    bg: Винаги се влюбваш в неподходящия човек.
     de: Du verliebst dich immer in die falsche Person.
     fr: Tu tombes toujours amoureux de la mauvaise personne.
     it: Ti innamori sempre della persona sbagliata.

@@ -72,7 +72,7 @@ phrases:
   - es: entrar en calor
     en: to warm up
     bg: стоплям се
-    de: warm werden
+    de: sich aufwärmen
     fr: se réchauffer
     it: scaldarsi
     pt: aquecer-se

@@ -12,7 +12,7 @@ meanings:
   pt: [embrulhar, envolver]
   ru: [заворачивать, окутывать]
 reflexive: envolverse
-synonyms: [empaquetar, cubrir]
+synonyms: [empaquetar]
 antonyms: [desenvolver]
 examples:
   - form: present yo

@@ -13,7 +13,6 @@ meanings:
   ru: [писать]
 reflexive: escribirse
 synonyms: [redactar, anotar]
-antonyms: [borrar]
 examples:
   - form: present vosotros
     es: ¿Los dos _escribís_ con la mano izquierda?

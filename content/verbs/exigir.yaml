@@ -35,7 +35,7 @@ examples:
     es: Aquel trabajo _exigía_ mucha paciencia.
     en: That job required a lot of patience.
     bg: Онази работа изискваше много търпение.
-    de: Jene Arbeit erforderte viel Geduld.
+    de: Diese Arbeit erforderte damals viel Geduld.
     fr: Ce travail exigeait beaucoup de patience.
     it: Quel lavoro richiedeva molta pazienza.
     pt: Aquele trabalho exigia muita paciência.

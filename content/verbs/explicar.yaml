@@ -43,7 +43,7 @@ examples:
     ru: Наша учительница химии очень хорошо объясняла.
   - form: future ellos
     es: En recepción te _explicarán_ cómo llegar.
-    en: They’ll explain how to get there at reception.
+    en: At reception they’ll explain to you how to get there.
     bg: На рецепцията ще ти обяснят как да стигнеш.
     de: An der Rezeption werden sie dir den Weg erklären.
     fr: À la réception, ils t’expliqueront comment y aller.

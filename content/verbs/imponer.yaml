@@ -12,7 +12,7 @@ meanings:
   pt: [impor]
   ru: [навязывать, налагать]
 reflexive: imponerse
-synonyms: [obligar, exigir]
+synonyms: [exigir]
 examples:
   - form: present tu
     es: Siempre _impones_ tus gustos a los demás.

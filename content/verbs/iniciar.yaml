@@ -1,7 +1,7 @@
 infinitive: iniciar
 rank: 150
 publishedAt: 2026-12-14
-image: [green-circle, rocket]
+image: [play-button, rocket]
 english: [start, starts, started, started, starting]
 meanings:
   en: [to start, to initiate]
@@ -23,7 +23,7 @@ examples:
     fr: Mesdames et messieurs, nous entamons maintenant notre descente vers Bilbao.
     it: Signori passeggeri, iniziamo ora la discesa verso Bilbao.
     pt: Senhores passageiros, iniciamos agora a descida para Bilbao.
-    ru: Уважаемые пассажиры, сейчас мы начинаем снижение к Бильбао.
+    ru: Уважаемые пассажиры, сейчас мы начинаем снижение для посадки в Бильбао.
   - form: preterite yo
     es: _Inicié_ los trámites del pasaporte en marzo.
     en: I started my passport application in March.

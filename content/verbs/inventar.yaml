@@ -13,7 +13,6 @@ meanings:
   ru: [изобретать, выдумывать]
 reflexive: inventarse
 synonyms: [crear, idear]
-antonyms: [copiar]
 examples:
   - form: present ellos
     es: Mis hijas _inventan_ juegos con cualquier cosa.
@@ -35,7 +34,7 @@ examples:
     ru: Ты знаешь, кто изобрёл швабру?
   - form: negativeImperative tu
     es: _No inventes_ excusas y ponte a estudiar.
-    en: Don’t make up excuses, and get down to studying.
+    en: Stop making up excuses and get down to studying.
     bg: Не си измисляй оправдания и сядай да учиш.
     de: Erfinde keine Ausreden und fang an zu lernen.
     fr: N’invente pas d’excuses et mets-toi à réviser.
@@ -43,11 +42,11 @@ examples:
     pt: Não invente desculpas e vá estudar.
     ru: Не выдумывай отговорок и садись заниматься.
 phrases:
-  - es: inventar la pólvora
-    en: to reinvent the wheel
-    bg: откривам топлата вода
-    de: das Rad neu erfinden
-    fr: réinventer la roue
-    it: scoprire l’acqua calda
-    pt: descobrir a pólvora
-    ru: изобретать велосипед
+  - es: no haber inventado la pólvora
+    en: to be no genius
+    bg: не блестя с ум
+    de: das Pulver nicht erfunden haben
+    fr: ne pas avoir inventé la poudre
+    it: non essere un’aquila
+    pt: não ser nenhum gênio
+    ru: звёзд с неба не хватать

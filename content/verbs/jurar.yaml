@@ -38,7 +38,7 @@ examples:
     de: Ich könnte schwören, dass ich die Brille hier gelassen habe.
     fr: Je jurerais que j’ai laissé mes lunettes ici.
     it: Giurerei di aver lasciato gli occhiali qui.
-    pt: Eu juraria que deixei os óculos aqui.
+    pt: Eu poderia jurar que deixei os óculos aqui.
     ru: Я готов поклясться, что оставил очки здесь.
 phrases:
   - es: ¡Te lo juro!

@@ -11,6 +11,7 @@ meanings:
   it: [leggere]
   pt: [ler]
   ru: [читать]
+reflexive: leerse
 examples:
   - form: present yo
     es: Siempre _leo_ un rato antes de dormir.

@@ -1,9 +1,9 @@
 infinitive: llamarse
 rank: 42
 publishedAt: 2026-12-14
-image: [name-badge, waving-hand]
+image: [waving-hand, identification-card]
 english: [be called, is called, was called, been called, being called]
-omitTenses: [presentProgressive, imperfectProgressive]
+omitTenses: [presentProgressive, imperfectProgressive, imperative, negativeImperative]
 meanings:
   en: [to be called, to be named]
   bg: [казвам се, наричам се]

@@ -1,7 +1,7 @@
 infinitive: llevarse
 rank: 264
 publishedAt: 2026-12-14
-image: [takeout-box, person-walking]
+image: [person-walking mirrored, takeout-box]
 english: [take away, takes away, took away, taken away, taking away]
 meanings:
   en: [to take away, to get on with]
@@ -27,7 +27,7 @@ examples:
     en: The tow truck took our car away.
     bg: Паякът ни вдигна колата.
     de: Der Abschleppwagen hat unser Auto mitgenommen.
-    fr: La fourrière a emporté notre voiture.
+    fr: La fourrière a enlevé notre voiture.
     it: Il carro attrezzi ha portato via la nostra macchina.
     pt: O guincho levou o nosso carro.
     ru: Эвакуатор увёз нашу машину.

@@ -5,12 +5,12 @@ image: [check-box-with-check, crayon]
 english: [mark, marks, marked, marked, marking]
 meanings:
   en: [to mark, to score, to dial]
-  bg: [отбелязвам, набирам]
-  de: [markieren, erzielen, wählen]
-  fr: [marquer, composer]
-  it: [segnare, comporre]
+  bg: [отбелязвам, набирам (номер)]
+  de: [markieren, (ein Tor) schießen, (eine Nummer) wählen]
+  fr: [marquer, composer (un numéro)]
+  it: [segnare, comporre (un numero)]
   pt: [marcar, discar]
-  ru: [отмечать, забивать, набирать]
+  ru: [отмечать, забивать (гол), набирать (номер)]
 synonyms: [señalar, indicar]
 examples:
   - form: present yo
@@ -43,7 +43,7 @@ examples:
 phrases:
   - es: marcar la diferencia
     en: to make the difference
-    bg: правя разликата
+    bg: имам решаващо значение
     de: den Unterschied machen
     fr: faire la différence
     it: fare la differenza

@@ -5,14 +5,13 @@ image: [straight-ruler, triangular-ruler]
 english: [measure, measures, measured, measured, measuring]
 meanings:
   en: [to measure]
-  bg: [меря, измервам]
+  bg: [меря, измервам, имам размер]
   de: [messen]
   fr: [mesurer]
   it: [misurare]
   pt: [medir]
-  ru: [измерять, мерить]
+  ru: [измерять, мерить, иметь размер]
 reflexive: medirse
-synonyms: [calcular]
 examples:
   - form: present el
     es: Mi primo _mide_ casi dos metros.

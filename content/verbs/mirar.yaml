@@ -1,7 +1,7 @@
 infinitive: mirar
 rank: 60
 publishedAt: 2026-12-14
-image: [eyes, window]
+image: [eyes mirrored, window]
 english: [look, looks, looked, looked, looking]
 meanings:
   en: [to look, to watch]
@@ -19,7 +19,7 @@ examples:
     en: Why are you looking at me like that?
     bg: Защо ме гледаш така?
     de: Warum siehst du mich so an?
-    fr: Pourquoi tu me regardes avec cette tête ?
+    fr: Pourquoi tu me regardes comme ça ?
     it: Perché mi guardi con quella faccia?
     pt: Por que você me olha com essa cara?
     ru: Почему ты так на меня смотришь?
@@ -39,7 +39,7 @@ examples:
     de: Nachts betrachteten wir vom Hof aus die Sterne.
     fr: La nuit, nous regardions les étoiles depuis la cour.
     it: Di notte guardavamo le stelle dal cortile.
-    pt: À noite, olhávamos as estrelas do pátio.
+    pt: À noite, ficávamos no pátio olhando as estrelas.
     ru: По ночам мы смотрели со двора на звёзды.
   - form: future yo
     es: Luego _miraré_ los horarios del tren.

@@ -64,7 +64,7 @@ examples:
     en: You’ll be able to open the premises once you get the licence.
     bg: Ще можеш да отвориш заведението, когато получиш разрешителното.
     de: Du kannst das Lokal eröffnen, sobald du die Genehmigung erhältst.
-    fr: Tu pourras ouvrir le local quand tu auras obtenu la licence.
+    fr: Tu pourras ouvrir l’établissement quand tu auras obtenu la licence.
     it: Potrai aprire il locale quando otterrai la licenza.
     pt: Você poderá abrir o estabelecimento quando obtiver a licença.
     ru: Ты сможешь открыть заведение, когда получишь лицензию.

@@ -2,7 +2,7 @@ infinitive: pasear
 rank: 582
 publishedAt: 2026-12-14
 image: [man-walking, poodle]
-english: [stroll, strolls, strolled, strolled, strolling]
+english: [go for a walk, goes for a walk, went for a walk, gone for a walk, going for a walk]
 meanings:
   en: [to go for a walk, to stroll, to take for a walk]
   bg: [разхождам се, разхождам]

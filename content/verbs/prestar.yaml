@@ -13,7 +13,6 @@ meanings:
   ru: [одалживать, давать взаймы]
 reflexive: prestarse
 synonyms: [dejar]
-antonyms: [devolver]
 examples:
   - form: present tu
     es: ¿Me _prestas_ tu taladro este fin de semana?

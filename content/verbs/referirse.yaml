@@ -1,7 +1,7 @@
 infinitive: referirse
 rank: 114
 publishedAt: 2026-12-14
-image: [backhand-index-pointing-left, speech-balloon]
+image: [backhand-index-pointing-right, speech-balloon]
 english: [refer, refers, referred, referred, referring]
 meanings:
   en: [to refer, to mean]

@@ -38,7 +38,7 @@ examples:
     bg: Децата се смееха без спир на клоуна.
     de: Die Kinder lachten pausenlos über den Clown.
     fr: Les enfants riaient sans arrêt devant le clown.
-    it: I bambini ridevano senza sosta con il pagliaccio.
+    it: I bambini ridevano senza sosta davanti al pagliaccio.
     pt: As crianças riam sem parar com o palhaço.
     ru: Дети без умолку смеялись, глядя на клоуна.
 phrases:

@@ -1,7 +1,7 @@
 infinitive: resistir
 rank: 498
 publishedAt: 2026-12-14
-image: [shield, wind-face]
+image: [shield, wind-face mirrored]
 english: [resist, resists, resisted, resisted, resisting]
 meanings:
   en: [to resist, to withstand]

@@ -7,11 +7,11 @@ omitTenses: [imperative, negativeImperative]
 meanings:
   en: [to turn out, to prove, to seem]
   bg: [оказвам се, струвам се]
-  de: [sich herausstellen, sich erweisen]
-  fr: [s’avérer, résulter]
+  de: [sich herausstellen, sich erweisen, vorkommen]
+  fr: [s’avérer, paraître, résulter]
   it: [risultare, rivelarsi]
-  pt: [acabar sendo, resultar]
-  ru: [оказываться, получаться]
+  pt: [acabar sendo, parecer, resultar]
+  ru: [оказываться, получаться, казаться]
 synonyms: [salir, parecer]
 examples:
   - form: present el

@@ -21,7 +21,7 @@ examples:
     fr: Les moines prient avant l’aube.
     it: I monaci pregano prima dell’alba.
     pt: Os monges rezam antes do amanhecer.
-    ru: Монахи молятся до рассвета.
+    ru: Монахи молятся перед рассветом.
   - form: preterite yo
     es: _Recé_ para que la operación saliera bien.
     en: I prayed that the operation would go well.

@@ -6,7 +6,7 @@ english: [take out, takes out, took out, taken out, taking out]
 meanings:
   en: [to take out, to get]
   bg: [изваждам, изкарвам]
-  de: [herausnehmen, herausholen]
+  de: [herausnehmen, herausholen, bekommen]
   fr: [sortir, retirer, obtenir]
   it: [tirare fuori, ottenere]
   pt: [tirar, sacar]

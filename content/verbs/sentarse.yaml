@@ -14,7 +14,7 @@ meanings:
 antonyms: [levantarse]
 examples:
   - form: present yo
-    es: En el autobús _me siento_ junto a la ventana.
+    es: En el autobús _me siento_ junto a la ventanilla.
     en: On the bus I sit by the window.
     bg: В автобуса сядам до прозореца.
     de: Im Bus setze ich mich ans Fenster.

@@ -11,7 +11,7 @@ meanings:
   it: [sognare]
   pt: [sonhar]
   ru: [видеть сны, мечтать]
-synonyms: [fantasear, imaginar]
+synonyms: [fantasear]
 examples:
   - form: present el
     es: Nuria _sueña_ con dar la vuelta al mundo.

@@ -1,7 +1,7 @@
 infinitive: superar
 rank: 162
 publishedAt: 2026-12-14
-image: [person-running, construction]
+image: [person-running mirrored, construction]
 english: [overcome, overcomes, overcame, overcome, overcoming]
 meanings:
   en: [to overcome, to exceed]

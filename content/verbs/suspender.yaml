@@ -5,7 +5,7 @@ image: [memo, cross-mark]
 english: [fail, fails, failed, failed, failing]
 meanings:
   en: [to fail (an exam), to call off, to suspend]
-  bg: [късат ме на изпит, отменям, прекратявам]
+  bg: [не издържам (изпит), отменям, преустановявам]
   de: [durchfallen, absagen, aussetzen]
   fr: [échouer (à un examen), annuler, suspendre]
   it: [essere bocciato, sospendere]

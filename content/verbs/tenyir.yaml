@@ -12,7 +12,7 @@ meanings:
   pt: [tingir]
   ru: [красить, окрашивать]
 reflexive: teñirse
-synonyms: [tintar, colorear]
+synonyms: [tintar]
 antonyms: [desteñir]
 examples:
   - form: present ellos
@@ -27,12 +27,12 @@ examples:
   - form: preterite el
     es: La peluquera me _tiñó_ el pelo de rojo.
     en: The hairdresser dyed my hair red.
-    bg: Фризьорката ми боядиса косата червена.
+    bg: Фризьорката ми боядиса косата в червено.
     de: Die Friseurin hat mir die Haare rot gefärbt.
     fr: La coiffeuse m’a teint les cheveux en rouge.
     it: La parrucchiera mi ha tinto i capelli di rosso.
     pt: A cabeleireira tingiu meu cabelo de vermelho.
-    ru: Парикмахер покрасила мне волосы в рыжий цвет.
+    ru: Парикмахер покрасила мне волосы в красный цвет.
   - form: nearFuture yo
     es: _Voy a teñir_ estos vaqueros de negro.
     en: I’m going to dye these jeans black.

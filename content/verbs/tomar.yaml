@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [hot-beverage, pinching-hand]
 english: [take, takes, took, taken, taking]
 meanings:
-  en: [to take, to have, to drink]
+  en: [to take, to have (food or drink), to drink]
   bg: [вземам, пия]
   de: [nehmen, trinken]
   fr: [prendre, boire]

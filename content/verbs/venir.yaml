@@ -1,7 +1,7 @@
 infinitive: venir
 rank: 30
 publishedAt: 2026-12-14
-image: [person-walking, waving-hand]
+image: [person-walking mirrored, waving-hand]
 english: [come, comes, came, come, coming]
 meanings:
   en: [to come]
