@@ -1,6 +1,6 @@
 // Usage: addVerb.js <infinitive>
 import path from 'node:path';
-import { getUtcDate } from '../src/catalogue/utcDate.js';
+import { DateTime } from 'luxon';
 import { scaffoldVerb } from '../src/content/scaffoldVerb.js';
 import { readSettings } from '../src/settings.js';
 
@@ -12,7 +12,7 @@ try {
   const { filePath, rank, publishedAt } = scaffoldVerb({
     infinitive: commandArguments[0].trim().toLowerCase().normalize('NFC'),
     contentDirectory,
-    today: catalogueDate ?? getUtcDate(),
+    today: catalogueDate ?? DateTime.utc().toISODate(),
   });
   console.log(`Created ${path.relative('.', filePath)} with rank ${rank}, for ${publishedAt}.`);
   console.log('Fill in its empty fields, then run: npm run content:check');

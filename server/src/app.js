@@ -2,7 +2,6 @@ import path from 'node:path';
 import fastifyCors from '@fastify/cors';
 import Fastify from 'fastify';
 import { createMediaResolver } from './catalogue/mediaResolver.js';
-import { getUtcDate } from './catalogue/utcDate.js';
 import { loadContent } from './content/loadContent.js';
 import { createMediaLibrary } from './media/mediaLibrary.js';
 import { mediaRoutes } from './media/mediaRoutes.js';
@@ -36,7 +35,7 @@ async function createApp({
   app.register(catalogueRoutes, {
     content,
     mediaLibrary,
-    getToday: () => catalogueDate ?? getUtcDate(),
+    catalogueDate,
   });
   app.register(mediaRoutes, { mediaLibrary: createMediaResolver(content.verbs, mediaLibrary) });
   app.get('/health', () => ({ status: 'ok' }));

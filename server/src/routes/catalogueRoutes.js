@@ -6,12 +6,17 @@ import { createJsonResponseCache } from './jsonResponseCache.js';
 
 const sinceSchema = z.iso.date().optional();
 
-/** Fastify plugin that serves the verbs of `content` published on or before `getToday()`. */
-export async function catalogueRoutes(app, { content, mediaLibrary, getToday }) {
+/** Fastify plugin that serves the verbs of `content` published by `catalogueDate`, or by now. */
+export async function catalogueRoutes(app, { content, mediaLibrary, catalogueDate }) {
   const { verbs, tenses } = content;
   const verbsById = new Map(verbs.map((verb) => [verb.id, verb]));
   const publicationDates = [...new Set(verbs.map((verb) => verb.publishedAt))];
   const responseCache = createJsonResponseCache();
+
+  function isPublished(date) {
+    // Date.parse reads a date without a time as midnight UTC.
+    return catalogueDate ? date <= catalogueDate : Date.parse(date) <= Date.now();
+  }
 
   await app.register(fastifyEtag);
 
@@ -20,8 +25,7 @@ export async function catalogueRoutes(app, { content, mediaLibrary, getToday }) 
     if (!isValid) return sendError(reply, 400, 'since must be a date as YYYY-MM-DD');
 
     // Keying by the matching dates lets all requests with the same result share one cache entry.
-    const today = getToday();
-    const dates = publicationDates.filter((date) => date >= since && date <= today);
+    const dates = publicationDates.filter((date) => date >= since && isPublished(date));
     return responseCache.sendJson(reply, `catalogue ${dates}`, () =>
       verbs
         .filter((verb) => dates.includes(verb.publishedAt))
@@ -31,7 +35,7 @@ export async function catalogueRoutes(app, { content, mediaLibrary, getToday }) 
 
   app.get('/verbs/:id', (request, reply) => {
     const verb = verbsById.get(request.params.id);
-    if (!verb || verb.publishedAt > getToday()) return reply.callNotFound();
+    if (!verb || !isPublished(verb.publishedAt)) return reply.callNotFound();
     return responseCache.sendJson(reply, `verb ${verb.id}`, () => buildVerb(verb, mediaLibrary));
   });
 
