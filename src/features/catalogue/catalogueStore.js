@@ -1,0 +1,127 @@
+import pLimit from 'p-limit';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import { summarySchema, tenseListSchema } from '../../services/contentSchemas';
+import { AppError, getErrorCode } from '../../utils/AppError';
+import { indexBy, splitIntoChunks } from '../../utils/arrays';
+import { mapInBatches } from '../../utils/mapInBatches';
+import { findNewestDate } from './catalogueRules';
+import { buildSearchIndex } from './search';
+
+const TENSES_KEY = 'tenses';
+const STATUS_KEY = 'catalogueStatus';
+const CHUNK_PREFIX = 'catalogue/';
+const CHUNK_SIZE = 100;
+const FULL_FETCH_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
+
+const statusSchema = z.object({ fullFetchAt: z.number(), summaryCount: z.int() });
+
+function createSummaryState(summaries) {
+  const summariesById = indexBy(summaries, 'id');
+  return {
+    summariesById,
+    summaries: Object.values(summariesById).sort(
+      (first, second) => first.frequencyRank - second.frequencyRank,
+    ),
+  };
+}
+
+const isSameJson = (first, second) => JSON.stringify(first) === JSON.stringify(second);
+
+/**
+ * Holds the cached verb summaries and tenses. A refresh adds and replaces summaries but never
+ * removes one, so that no response can damage the cache.
+ */
+export function createCatalogueStore({ records, contentClient }) {
+  const store = createStore(() => ({
+    ...createSummaryState([]),
+    tenses: [],
+    isLoaded: false,
+    isRefreshing: false,
+    errorCode: null,
+  }));
+  const runSerially = pLimit(1);
+  let fullFetchAt = 0;
+  let searchIndexCache = null;
+
+  async function loadSummaries() {
+    const chunks = await records.readRecords(CHUNK_PREFIX, z.array(summarySchema), 1);
+    const status = await records.readRecord(STATUS_KEY, statusSchema);
+    const summaryState = createSummaryState(chunks.flat());
+    const isComplete = status?.summaryCount === summaryState.summaries.length;
+    fullFetchAt = isComplete ? status.fullFetchAt : 0;
+    store.setState({ ...summaryState, isLoaded: true });
+  }
+
+  async function saveTenses(tenses) {
+    if (isSameJson(tenses, store.getState().tenses)) return;
+    await records.writeRecords({ [TENSES_KEY]: tenses });
+    store.setState({ tenses });
+  }
+
+  async function saveSummaries(fetchedSummaries, fetchedAt) {
+    const { summaries, summariesById } = store.getState();
+    const changedFlags = await mapInBatches(
+      fetchedSummaries,
+      (summary) => !isSameJson(summary, summariesById[summary.id]),
+    );
+    const hasChanges = changedFlags.includes(true);
+    if (!hasChanges && fetchedAt === fullFetchAt) return;
+
+    const state = hasChanges
+      ? createSummaryState([...summaries, ...fetchedSummaries])
+      : { summaries, summariesById };
+    const chunks = hasChanges ? splitIntoChunks(state.summaries, CHUNK_SIZE) : [];
+    await records.writeRecords({
+      ...Object.fromEntries(chunks.map((chunk, index) => [CHUNK_PREFIX + index, chunk])),
+      [STATUS_KEY]: { fullFetchAt: fetchedAt, summaryCount: state.summaries.length },
+    });
+    fullFetchAt = fetchedAt;
+    store.setState(state);
+  }
+
+  async function fetchChanges(shouldFetchAll) {
+    const nowMs = Date.now();
+    const isFullFetch = shouldFetchAll || nowMs - fullFetchAt > FULL_FETCH_INTERVAL_MS;
+    const since = isFullFetch ? undefined : findNewestDate(store.getState().summaries);
+    const [tenses, summaries] = await Promise.all([
+      contentClient.getTenses(),
+      contentClient.getCatalogue({ since }),
+    ]);
+    if (isFullFetch && summaries.length === 0) {
+      throw new AppError('invalidResponse', 'The catalogue holds no valid summary');
+    }
+    await saveTenses(tenses);
+    await saveSummaries(summaries, isFullFetch ? nowMs : fullFetchAt);
+  }
+
+  return {
+    ...store,
+
+    async loadTenses() {
+      store.setState({ tenses: (await records.readRecord(TENSES_KEY, tenseListSchema)) ?? [] });
+    },
+
+    loadSummaries: () => runSerially(loadSummaries),
+
+    /** Fetches what is new. It never rejects: a failure is published as `errorCode`. */
+    async refresh({ shouldFetchAll = false } = {}) {
+      if (store.getState().isRefreshing && !shouldFetchAll) return runSerially(() => {});
+      store.setState({ isRefreshing: true });
+      return runSerially(async () => {
+        const errorCode = await fetchChanges(shouldFetchAll).then(() => null, getErrorCode);
+        store.setState({ isRefreshing: false, errorCode });
+      });
+    },
+
+    /** Resolves to the search index of the current summaries, which is built once per language. */
+    getSearchIndex(language) {
+      const { summaries } = store.getState();
+      if (searchIndexCache?.summaries !== summaries || searchIndexCache.language !== language) {
+        searchIndexCache = { summaries, language, index: buildSearchIndex(summaries, language) };
+      }
+      return searchIndexCache.index;
+    },
+  };
+}
