@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { removeVerb, sortItems } from '../features/organizer/itemRules';
+import { addVerbs } from '../features/organizer/membershipRules';
+import { useOrganizerActions } from '../hooks/useOrganizerActions';
+import { useStoreState } from '../hooks/useStores';
+import { getItemName } from '../i18n/labels';
+import { Button } from './Button';
+import { ItemEditorSheet } from './ItemEditorSheet';
+import { ItemIcon } from './ItemIcon';
+import { CheckRow, ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+function KindSection({ kind, verbIds, onCreate }) {
+  const { t } = useTranslation();
+  const { applyChange } = useOrganizerActions();
+  const items = useStoreState('organizer', (state) => state[kind]);
+
+  const addAll = (id) => applyChange((state) => addVerbs(state, kind, id, verbIds));
+  const removeAll = (id) =>
+    applyChange((state) =>
+      verbIds.reduce((nextState, verbId) => removeVerb(nextState, kind, id, verbId), state),
+    );
+
+  return (
+    <>
+      <Text role="heading" variant="label" color="textSecondary">
+        {t(`items.${kind}.title`)}
+      </Text>
+      {sortItems(items).map((item) => {
+        const hasAll = verbIds.every((verbId) => item.verbIds.includes(verbId));
+        return (
+          <CheckRow
+            key={item.id}
+            title={getItemName(t, item)}
+            leading={<ItemIcon kind={kind} item={item} />}
+            isChecked={hasAll}
+            onPress={() => (hasAll ? removeAll(item.id) : addAll(item.id))}
+          />
+        );
+      })}
+      <ListRow icon="plus" title={t(`items.${kind}.create`)} trailing={null} onPress={onCreate} />
+    </>
+  );
+}
+
+/** Adds `verbIds` to collections and playlists, or takes them out, with each tap. */
+export function AddToSheet({ verbIds, onClose }) {
+  const { t } = useTranslation();
+  const { applyChange } = useOrganizerActions();
+  const [newItemKind, setNewItemKind] = useState(null);
+
+  if (newItemKind) {
+    return (
+      <ItemEditorSheet
+        kind={newItemKind}
+        onSaved={(id) => applyChange((state) => addVerbs(state, newItemKind, id, verbIds))}
+        onClose={() => setNewItemKind(null)}
+      />
+    );
+  }
+  return (
+    <Sheet
+      title={t('items.addTo')}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
+      {['collections', 'playlists'].map((kind) => (
+        <KindSection
+          key={kind}
+          kind={kind}
+          verbIds={verbIds}
+          onCreate={() => setNewItemKind(kind)}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useStoreState } from '../hooks/useStores';
+import { DownloadButton } from './DownloadButton';
+import { VerbRow } from './VerbRow';
+
+/** A verb in the collection or playlist `source`. It opens the deck at its own card. */
+export function MemberVerbRow({ verb, source, action }) {
+  const navigation = useNavigation();
+  const isDownloaded = useStoreState('downloads', ({ jobs }) => jobs[verb.id]?.state === 'done');
+  return (
+    <VerbRow
+      verb={verb}
+      onPress={() => navigation.navigate('Cards', { source, verbId: verb.id })}
+      actions={
+        <>
+          {!isDownloaded && <DownloadButton verb={verb} />}
+          {action}
+        </>
+      }
+    />
+  );
+}

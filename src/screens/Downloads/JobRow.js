@@ -1,0 +1,74 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DownloadButton } from '../../components/DownloadButton';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { VerbRow } from '../../components/VerbRow';
+import { MAX_ATTEMPTS } from '../../features/downloads/jobRules';
+import { useStores, useStoreState } from '../../hooks/useStores';
+import { useSummary } from '../../hooks/useSummary';
+import { formatMegabytes } from '../../i18n/labels';
+
+function JobDetails({ job }) {
+  const { t, i18n } = useTranslation();
+  const isConnected = useStoreState('network', (state) => state.isConnected);
+  const isWaitingForNetwork = job.state === 'queued' && !isConnected;
+  const parts = [
+    isWaitingForNetwork ? t('downloads.waitingForNetwork') : t(`downloads.states.${job.state}`),
+    job.state === 'done' && formatMegabytes(t, job.byteCount, i18n.language),
+    job.lastError && t('downloads.attempts', { number: job.attempts, total: MAX_ATTEMPTS }),
+  ];
+  return (
+    <>
+      <Text variant="caption" color={job.state === 'failed' ? 'errorText' : 'textSecondary'}>
+        {parts.filter(Boolean).join(' · ')}
+      </Text>
+      {job.lastError && (
+        <Text variant="caption" color="textSecondary">
+          {t([`errors.${job.lastError}`, 'errors.unknown'])}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** `onOpen` receives the verb's id and `onRemove` its summary. */
+export const JobRow = memo(function JobRow({ verbId, onOpen, onRemove }) {
+  const { t } = useTranslation();
+  const { downloads, notices } = useStores();
+  const verb = useSummary(verbId);
+  const job = useStoreState('downloads', (state) => state.jobs[verbId]);
+  if (!job) return null;
+
+  const isDone = job.state === 'done';
+  const canRetry = job.lastError !== null && job.state !== 'downloading';
+  const actions = (
+    <>
+      {canRetry && (
+        <IconButton
+          icon="refresh"
+          label={t('downloads.retryVerb', { verb: verb.infinitive })}
+          onPress={() => notices.reportFailure(downloads.enqueue([verbId]))}
+        />
+      )}
+      {!canRetry && !isDone && <DownloadButton verb={verb} />}
+      <IconButton
+        icon={isDone ? 'trash-can-outline' : 'close'}
+        color="textSecondary"
+        label={t(isDone ? 'downloads.removeVerb' : 'downloads.cancelVerb', {
+          verb: verb.infinitive,
+        })}
+        onPress={() => onRemove(verb)}
+      />
+    </>
+  );
+  return (
+    <VerbRow
+      verb={verb}
+      details={<JobDetails job={job} />}
+      actions={actions}
+      onPress={() => onOpen(verbId)}
+    />
+  );
+});

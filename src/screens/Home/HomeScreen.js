@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import { Entrance } from '../../components/Entrance';
+import { HeaderButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { Screen, ScreenContent } from '../../components/Screen';
+import { useStores, useStoreState } from '../../hooks/useStores';
+import { CollectionStrip } from './CollectionStrip';
+import { ConjugateBlock } from './ConjugateBlock';
+import { DownloadBanner } from './DownloadBanner';
+import { EmptyHome } from './EmptyHome';
+import { TensesBlock } from './TensesBlock';
+
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { downloads } = useStores();
+  const hasVerbs = useStoreState('downloads', ({ isLoaded, jobs }) =>
+    isLoaded ? Object.keys(jobs).length > 0 : downloads.hasStoredJobs(),
+  );
+
+  const actions = (
+    <>
+      <HeaderButton
+        icon="magnify"
+        label={t('library.search')}
+        onPress={() => navigation.navigate('Library')}
+      />
+      <HeaderButton
+        icon="cog-outline"
+        label={t('settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Verbena" variant="hero" leading={null} actions={actions}>
+      {hasVerbs ? (
+        <ScreenContent>
+          <Entrance order={0}>
+            <CollectionStrip />
+          </Entrance>
+          <DownloadBanner />
+          <Entrance order={1}>
+            <ConjugateBlock />
+          </Entrance>
+          <Entrance order={2}>
+            <TensesBlock />
+          </Entrance>
+          <ListRow
+            icon="playlist-music-outline"
+            title={t('home.more')}
+            subtitle={t('organizer.title')}
+            onPress={() => navigation.navigate('Organizer')}
+          />
+        </ScreenContent>
+      ) : (
+        <EmptyHome />
+      )}
+    </Screen>
+  );
+}
