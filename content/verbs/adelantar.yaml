@@ -5,7 +5,7 @@ image: [racing-car, tractor]
 english: [overtake, overtakes, overtook, overtaken, overtaking]
 meanings:
   en: [to overtake, to bring forward, to put forward]
-  bg: [изпреварвам, премествам по-рано]
+  bg: [изпреварвам, премествам за по-рано]
   de: [überholen, vorverlegen, vorstellen (Uhr)]
   fr: [doubler, avancer]
   it: [sorpassare, anticipare]
@@ -36,12 +36,12 @@ examples:
   - form: presentPerfect ellos
     es: Me _han adelantado_ la cita al martes.
     en: They have brought my appointment forward to Tuesday.
-    bg: Преместиха часа ми по-рано, за вторник.
+    bg: Преместиха часа ми за по-рано, във вторник.
     de: Sie haben meinen Termin auf Dienstag vorverlegt.
     fr: Ils ont avancé mon rendez-vous à mardi.
     it: Mi hanno anticipato l’appuntamento a martedì.
     pt: Adiantaram minha consulta para terça-feira.
-    ru: Мой приём перенесли пораньше, на вторник.
+    ru: Мне перенесли приём на более ранний срок — на вторник.
 phrases:
   - es: adelantar acontecimientos
     en: to get ahead of oneself

@@ -5,9 +5,9 @@ image: [smiling-face-with-smiling-eyes, tulip]
 english: [be pleasing, is pleasing, was pleasing, been pleasing, pleasing]
 kind: gustar
 note:
-  en: Agradar is a more formal gustar. The pleasing thing is the subject, and the person is me, te, le and so on (me agrada su compañía).
+  en: Agradar is a more formal synonym of gustar. The pleasing thing is the subject, and the person is expressed by me, te, le and so on (me agrada su compañía).
   bg: Agradar е по-официален синоним на gustar. Подлог е приятното нещо, а човекът се означава с me, te, le и т.н. (me agrada su compañía).
-  de: Agradar ist ein förmlicheres gustar. Was gefällt, ist das Subjekt, und die Person steht als me, te, le usw. (me agrada su compañía).
+  de: Agradar ist förmlicher als gustar. Was gefällt, ist das Subjekt, und die Person wird durch me, te, le usw. ausgedrückt (me agrada su compañía).
   fr: Agradar est plus soutenu que gustar. Ce qui plaît est le sujet, et la personne est exprimée par me, te, le, etc. (me agrada su compañía).
   it: Agradar è più formale di gustar. Ciò che piace è il soggetto, e la persona si esprime con me, te, le ecc. (me agrada su compañía).
   pt: Agradar é mais formal que gustar. O que agrada é o sujeito, e a pessoa é indicada por me, te, le etc. (me agrada su compañía).

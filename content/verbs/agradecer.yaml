@@ -23,7 +23,7 @@ examples:
     ru: Я очень благодарен тебе за то, что ты пришёл.
   - form: preterite el
     es: La actriz _agradeció_ el premio entre lágrimas.
-    en: The actress tearfully gave thanks for the award.
+    en: The actress tearfully expressed her thanks for the award.
     bg: Актрисата благодари за наградата през сълзи.
     de: Die Schauspielerin bedankte sich unter Tränen für den Preis.
     fr: L’actrice, en larmes, a exprimé sa gratitude pour le prix.

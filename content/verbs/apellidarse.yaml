@@ -16,19 +16,19 @@ examples:
   - form: present yo
     es: _Me apellido_ Vega, con uve.
     en: My surname is Vega, with a V.
-    bg: Фамилията ми е Вега, пише се с „уве“.
+    bg: Фамилията ми е Вега, пише се с испанската буква „уве“.
     de: Ich heiße mit Nachnamen Vega, mit V.
     fr: Mon nom de famille est Vega, avec un V.
     it: Di cognome mi chiamo Vega, con la V.
     pt: Meu sobrenome é Vega, com V.
-    ru: Моя фамилия Вега, пишется через «уве».
+    ru: Моя фамилия Вега, пишется через испанскую букву «уве».
   - form: preterite el
     es: _Se apellidó_ Ruiz hasta que lo adoptaron.
     en: His surname was Ruiz until he was adopted.
     bg: Фамилията му беше Руис, докато не го осиновиха.
     de: Er hieß mit Nachnamen Ruiz, bis er adoptiert wurde.
     fr: Il a porté le nom de Ruiz jusqu’à son adoption.
-    it: Di cognome si è chiamato Ruiz finché non è stato adottato.
+    it: Ha portato il cognome Ruiz finché non è stato adottato.
     pt: Ele teve o sobrenome Ruiz até ser adotado.
     ru: Он носил фамилию Руис, пока его не усыновили.
   - form: imperfect ellos

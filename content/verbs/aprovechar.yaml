@@ -23,7 +23,7 @@ examples:
     fr: Je profite du trajet en métro pour lire.
     it: Approfitto del tragitto in metro per leggere.
     pt: Aproveito o trajeto de metrô para ler.
-    ru: Я использую дорогу в метро, чтобы почитать.
+    ru: Я использую время поездки в метро, чтобы почитать.
   - form: preterite el
     es: El gato _aprovechó_ un descuido para escaparse.
     en: The cat took advantage of a moment’s inattention to escape.

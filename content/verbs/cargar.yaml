@@ -40,7 +40,7 @@ examples:
     de: Sie laden gerade die Möbel in den Transporter.
     fr: Ils sont en train de charger les meubles dans la camionnette.
     it: Stanno caricando i mobili sul furgone.
-    pt: Eles estão carregando os móveis para a van.
+    pt: Eles estão carregando a van com os móveis.
     ru: Они грузят мебель в фургон.
 phrases:
   - es: cargar las pilas

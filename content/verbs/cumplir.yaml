@@ -8,7 +8,7 @@ meanings:
   bg: [изпълнявам, навършвам, спазвам]
   de: [erfüllen, (Jahre) alt werden, einhalten]
   fr: [accomplir, avoir (un âge), respecter]
-  it: [compiere, mantenere, rispettare]
+  it: [compiere, mantenere (una promessa), rispettare]
   pt: [cumprir, fazer (anos)]
   ru: [выполнять, достигать (возраста), соблюдать]
 reflexive: cumplirse

@@ -40,7 +40,7 @@ examples:
     fr: Nous sommes en train de détruire les océans avec tout ce plastique.
     it: Stiamo distruggendo gli oceani con tutta questa plastica.
     pt: Estamos destruindo os oceanos com tanto plástico.
-    ru: Мы губим океаны таким количеством пластика.
+    ru: Всем этим пластиком мы губим океаны.
 phrases:
   - es: destruir pruebas
     en: to destroy evidence

@@ -27,7 +27,7 @@ examples:
   - form: preterite el
     es: La enfermera _envolvió_ al bebé en una manta.
     en: The nurse wrapped the baby in a blanket.
-    bg: Сестрата уви бебето в одеяло.
+    bg: Медицинската сестра уви бебето в одеяло.
     de: Die Krankenschwester wickelte das Baby in eine Decke.
     fr: L’infirmière a enveloppé le bébé dans une couverture.
     it: L’infermiera ha avvolto il neonato in una coperta.

@@ -28,7 +28,7 @@ examples:
     de: Heute trage ich neue Schuhe, und sie drücken.
     fr: Aujourd’hui, j’étrenne des chaussures et elles me font mal.
     it: Oggi ho le scarpe nuove e mi fanno male.
-    pt: Hoje estou estreando sapatos e eles me machucam.
+    pt: Hoje estou estreando uns sapatos e eles estão me machucando.
     ru: Сегодня я впервые надел новые туфли, и они жмут.
   - form: preterite el
     es: La compañía _estrenó_ la obra en Bilbao.

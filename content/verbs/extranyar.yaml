@@ -18,7 +18,7 @@ meanings:
   fr: [étonner, regretter l’absence de]
   it: [stupire, sentire la mancanza]
   pt: [causar estranheza, sentir falta]
-  ru: [удивлять, скучать]
+  ru: [удивлять, скучать (по кому-либо)]
 reflexive: extrañarse
 synonyms: [sorprender, añorar]
 examples:

@@ -27,7 +27,7 @@ examples:
   - form: preterite yo
     es: Al aparcar, _golpeé_ una farola sin querer.
     en: While parking, I accidentally hit a lamp post.
-    bg: Докато паркирах, без да искам ударих един стълб.
+    bg: Докато паркирах, неволно ударих един стълб.
     de: Beim Einparken bin ich aus Versehen gegen eine Laterne gestoßen.
     fr: En me garant, j’ai heurté un lampadaire sans le vouloir.
     it: Parcheggiando, ho urtato un lampione senza volerlo.

@@ -33,7 +33,7 @@ examples:
     ru: Соседи пригласили нас на барбекю.
   - form: nearFuture vosotros
     es: ¿A cuánta gente _vais a invitar_?
-    en: How many people are you both going to invite?
+    en: How many people are you going to invite?
     bg: Колко души ще поканите?
     de: Wie viele Leute werdet ihr einladen?
     fr: Combien de personnes allez-vous inviter ?

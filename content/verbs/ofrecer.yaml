@@ -21,7 +21,7 @@ examples:
     de: Ich biete dir hundert Euro für das Rad.
     fr: Je t’offre cent euros pour le vélo.
     it: Ti offro cento euro per la bici.
-    pt: Te ofereço cem euros pela bicicleta.
+    pt: Eu te ofereço cem euros pela bicicleta.
     ru: Предлагаю тебе сто евро за велосипед.
   - form: preterite ellos
     es: A Marta le _ofrecieron_ un puesto en Bilbao.

@@ -5,7 +5,7 @@ image: [roller-skate, ice-skate]
 english: [skate, skates, skated, skated, skating]
 meanings:
   en: [to skate, to skid]
-  bg: [карам кънки, поднасям]
+  bg: [карам кънки, поднасям (за превозно средство)]
   de: [Schlittschuh laufen, Rollschuh laufen, rutschen]
   fr: [patiner, déraper]
   it: [pattinare, slittare]

@@ -36,7 +36,7 @@ examples:
     es: ¿Qué tareas _realizabas_ en tu anterior puesto?
     en: What tasks did you carry out in your previous job?
     bg: Какви задачи изпълняваше на предишната си длъжност?
-    de: Welche Aufgaben hast du in deiner vorigen Stelle ausgeführt?
+    de: Welche Aufgaben hast du in deiner vorigen Position ausgeführt?
     fr: Quelles tâches effectuais-tu à ton poste précédent ?
     it: Quali mansioni svolgevi nel tuo impiego precedente?
     pt: Que tarefas você realizava no seu cargo anterior?

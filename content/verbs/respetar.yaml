@@ -35,7 +35,7 @@ examples:
   - form: imperative ellos
     es: Por favor, _respeten_ el descanso de los vecinos.
     en: Please respect the neighbours’ peace and quiet.
-    bg: Моля, уважавайте почивката на съседите.
+    bg: Моля, не нарушавайте спокойствието на съседите.
     de: Bitte respektieren Sie die Ruhe der Nachbarn.
     fr: Merci de respecter le repos des voisins.
     it: Per favore, rispettate il riposo dei vicini.

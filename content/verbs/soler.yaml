@@ -24,7 +24,7 @@ omitTenses:
     futurePerfectSubjunctive,
   ]
 note:
-  en: Soler is followed by an infinitive and says what someone usually does or used to do. It is used almost only in the present and the imperfect.
+  en: Soler is followed by an infinitive and says what someone usually does or used to do. It is used almost exclusively in the present and the imperfect.
   bg: След soler следва инфинитив, който казва какво някой обикновено прави или е правел. Използва се почти само в сегашно и минало несвършено време.
   de: Auf soler folgt ein Infinitiv, der sagt, was jemand gewöhnlich tut oder tat. Es kommt fast nur im Präsens und im Imperfekt vor.
   fr: Soler est suivi d’un infinitif et exprime une habitude. Il ne s’emploie guère qu’au présent et à l’imparfait.
