@@ -34,7 +34,7 @@ examples:
     ru: Детям было очень скучно в опере.
   - form: presentSubjunctive tu
     es: Llévate un libro para que no _te aburras_.
-    en: Take a book so you don't get bored.
+    en: Take a book so you don’t get bored.
     bg: Вземи си книга, за да не скучаеш.
     de: Nimm ein Buch mit, damit du dich nicht langweilst.
     fr: Prends un livre pour ne pas t’ennuyer.

@@ -53,7 +53,7 @@ examples:
     ru: Когда ты наконец закончишь диссертацию?
   - form: presentProgressive yo
     es: Un momento, que _estoy acabando_ de vestirme.
-    en: Just a moment, I'm nearly dressed.
+    en: Just a moment, I’m nearly dressed.
     bg: Един момент, дообличам се.
     de: Einen Moment, ich bin gleich fertig angezogen.
     fr: Un instant, je finis de m’habiller.
@@ -62,7 +62,7 @@ examples:
     ru: Минутку, я уже заканчиваю одеваться.
   - form: presentSubjunctive vosotros
     es: Cuando _acabéis_ los deberes, iremos al parque.
-    en: When you finish your homework, we'll go to the park.
+    en: When you finish your homework, we’ll go to the park.
     bg: Когато си напишете домашните, ще отидем в парка.
     de: Wenn ihr mit den Hausaufgaben fertig seid, gehen wir in den Park.
     fr: Quand vous aurez fini vos devoirs, nous irons au parc.

@@ -6,7 +6,7 @@ english: [gain access, gains access, gained access, gained access, gaining acces
 meanings:
   en: [to access, to enter, to agree to]
   bg: [получавам достъп, влизам, съгласявам се]
-  de: [zugreifen, betreten, einwilligen]
+  de: [Zugang erhalten, zugreifen (auf Daten), einwilligen]
   fr: [accéder, consentir]
   it: [accedere, acconsentire]
   pt: [acessar, entrar, concordar]

@@ -34,7 +34,7 @@ examples:
     ru: К нашей машине подошёл олень.
   - form: imperative tu
     es: _Acércate_ un poco, que no te oigo.
-    en: Come a bit closer; I can't hear you.
+    en: Come a bit closer; I can’t hear you.
     bg: Приближи се малко, не те чувам.
     de: Komm etwas näher, ich höre dich nicht.
     fr: Approche-toi un peu, je ne t’entends pas.

@@ -35,7 +35,7 @@ examples:
     ru: В итоге мы уладили недоразумение одним звонком.
   - form: imperative tu
     es: _Aclara_ bien los vasos, que tienen jabón.
-    en: Rinse the glasses well; they're soapy.
+    en: Rinse the glasses well; they’re soapy.
     bg: Изплакни добре чашите, по тях има препарат.
     de: Spül die Gläser gut aus, da ist noch Spülmittel dran.
     fr: Rince bien les verres, ils sont pleins de savon.

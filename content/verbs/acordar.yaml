@@ -9,14 +9,14 @@ meanings:
   de: [vereinbaren, beschließen]
   fr: [convenir de, décider]
   it: [concordare, stabilire]
-  pt: [combinar, acertar]
+  pt: [combinar (com alguém), entrar em acordo]
   ru: [договариваться, согласовывать]
 reflexive: acordarse
 synonyms: [pactar, convenir]
 examples:
   - form: present vosotros
     es: Si _acordáis_ una fecha, yo reservo el restaurante.
-    en: If you agree on a date, I'll book the restaurant.
+    en: If you agree on a date, I’ll book the restaurant.
     bg: Ако се разберете за дата, аз ще запазя ресторанта.
     de: Wenn ihr einen Termin vereinbart, reserviere ich das Restaurant.
     fr: Si vous convenez d’une date, je réserve le restaurant.

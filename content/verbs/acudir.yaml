@@ -4,13 +4,13 @@ publishedAt: 2026-12-14
 image: [man-running mirrored, hospital]
 english: [turn up, turns up, turned up, turned up, turning up]
 meanings:
-  en: [to turn up, to go, to turn to]
-  bg: [отивам, явявам се, обръщам се към]
+  en: [to turn up, to go (to a place), to turn to (for help)]
+  bg: [явявам се, отивам, обръщам се (за помощ)]
   de: [hingehen, erscheinen, sich wenden an]
   fr: [se rendre, accourir, s’adresser à]
   it: [recarsi, accorrere, rivolgersi]
   pt: [comparecer, acudir, recorrer]
-  ru: [приходить, являться, обращаться]
+  ru: [приходить, являться, обращаться (за помощью)]
 synonyms: [asistir, presentarse, recurrir]
 antonyms: [faltar]
 examples:

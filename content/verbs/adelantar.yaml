@@ -4,10 +4,10 @@ publishedAt: 2026-12-14
 image: [racing-car, tractor]
 english: [overtake, overtakes, overtook, overtaken, overtaking]
 meanings:
-  en: [to overtake, to bring forward, to put forward]
+  en: [to overtake, to bring forward, to put forward (a clock)]
   bg: [изпреварвам, премествам за по-рано]
   de: [überholen, vorverlegen, vorstellen (Uhr)]
-  fr: [doubler, avancer]
+  fr: [dépasser, avancer]
   it: [sorpassare, anticipare]
   pt: [ultrapassar, adiantar]
   ru: [обгонять, переносить на более ранний срок]

@@ -6,7 +6,7 @@ english: [lose weight, loses weight, lost weight, lost weight, losing weight]
 meanings:
   en: [to lose weight, to slim]
   bg: [отслабвам]
-  de: [abnehmen]
+  de: [abnehmen (an Gewicht)]
   fr: [maigrir, mincir]
   it: [dimagrire]
   pt: [emagrecer]

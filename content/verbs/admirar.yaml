@@ -25,7 +25,7 @@ examples:
     ru: Я восхищаюсь твоим терпением с детьми.
   - form: preterite ellos
     es: Los turistas _admiraron_ las vidrieras de la catedral.
-    en: The tourists admired the cathedral's stained-glass windows.
+    en: The tourists admired the cathedral’s stained-glass windows.
     bg: Туристите се полюбуваха на витражите на катедралата.
     de: Die Touristen bewunderten die Buntglasfenster der Kathedrale.
     fr: Les touristes ont admiré les vitraux de la cathédrale.

@@ -6,7 +6,7 @@ english: [admit, admits, admitted, admitted, admitting]
 meanings:
   en: [to admit, to allow, to accept]
   bg: [признавам, допускам, приемам]
-  de: [zugeben, zulassen, aufnehmen]
+  de: [zugeben, zulassen, aufnehmen (als Mitglied)]
   fr: [admettre, accepter]
   it: [ammettere, accettare]
   pt: [admitir, aceitar]

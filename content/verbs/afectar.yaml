@@ -8,7 +8,7 @@ meanings:
   bg: [засягам, влияя]
   de: [betreffen, beeinträchtigen]
   fr: [affecter, toucher]
-  it: [colpire, influire]
+  it: [influire su, colpire, riguardare]
   pt: [afetar]
   ru: [затрагивать, влиять]
 synonyms: [influir, perjudicar]

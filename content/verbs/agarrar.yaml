@@ -26,7 +26,7 @@ examples:
     ru: Малыш уже сам держит бутылочку.
   - form: preterite yo
     es: La _agarré_ del brazo para que no se cayera.
-    en: I grabbed her by the arm so she wouldn't fall.
+    en: I grabbed her by the arm so she wouldn’t fall.
     bg: Хванах я за ръката, за да не падне.
     de: Ich packte sie am Arm, damit sie nicht hinfiel.
     fr: Je l’ai attrapée par le bras pour qu’elle ne tombe pas.

@@ -13,8 +13,8 @@ note:
   pt: Agradar é mais formal que gustar. O que agrada é o sujeito, e a pessoa é indicada por me, te, le etc. (me agrada su compañía).
   ru: Agradar — более формальный синоним gustar. Подлежащее — то, что нравится, а человек обозначается местоимениями me, te, le и т. д. (me agrada su compañía).
 meanings:
-  en: [to please, to like]
-  bg: [харесвам се, приятно ми е]
+  en: [to please, to like (me agrada)]
+  bg: [харесвам се, приятен съм]
   de: [gefallen, angenehm sein]
   fr: [plaire, faire plaisir]
   it: [piacere, essere gradito]

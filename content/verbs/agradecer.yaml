@@ -14,7 +14,7 @@ meanings:
 examples:
   - form: present yo
     es: Te _agradezco_ mucho que hayas venido.
-    en: I'm very grateful to you for coming.
+    en: I’m very grateful to you for coming.
     bg: Много ти благодаря, че дойде.
     de: Ich danke dir sehr, dass du gekommen bist.
     fr: Je te remercie beaucoup d’être venu.
@@ -41,7 +41,7 @@ examples:
     ru: Мы были бы вам благодарны за скорейший ответ.
 phrases:
   - es: agradecer de todo corazón
-    en: to thank from the bottom of one's heart
+    en: to thank from the bottom of one’s heart
     bg: благодаря от все сърце
     de: von ganzem Herzen danken
     fr: remercier de tout cœur

@@ -16,7 +16,7 @@ antonyms: [quitar, eliminar]
 examples:
   - form: present yo
     es: Ahora mismo te _agrego_ al grupo de clase.
-    en: I'll add you to the class group right now.
+    en: I’ll add you to the class group right now.
     bg: Веднага те добавям в групата на класа.
     de: Ich füge dich gleich zur Klassengruppe hinzu.
     fr: Je t’ajoute tout de suite au groupe de la classe.

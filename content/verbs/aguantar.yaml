@@ -7,7 +7,7 @@ meanings:
   en: [to hold out, to put up with, to hold]
   bg: [издържам, търпя, държа]
   de: [aushalten, ertragen, halten]
-  fr: [tenir, supporter]
+  fr: [tenir bon, supporter, tenir]
   it: [resistere, sopportare, reggere]
   pt: [aguentar, segurar]
   ru: [выдерживать, терпеть, держать]

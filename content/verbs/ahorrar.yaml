@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [pig, coin]
 english: [save, saves, saved, saved, saving]
 meanings:
-  en: [to save, to save up]
+  en: [to save (money or time), to save up]
   bg: [спестявам, пестя]
   de: [sparen]
   fr: [économiser, épargner]
@@ -35,7 +35,7 @@ examples:
     ru: Диего всё лето копил на гитару.
   - form: presentProgressive nosotros
     es: _Estamos ahorrando_ para la entrada de un piso.
-    en: We're saving for the deposit on a flat.
+    en: We’re saving for the deposit on a flat.
     bg: Спестяваме за първоначална вноска за апартамент.
     de: Wir sparen gerade für die Anzahlung auf eine Wohnung.
     fr: Nous économisons afin de constituer un apport pour un appartement.

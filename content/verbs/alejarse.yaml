@@ -34,7 +34,7 @@ examples:
     ru: С годами я отдалился от старых друзей.
   - form: negativeImperative vosotros
     es: Niños, _no os alejéis_ de la orilla.
-    en: Children, don't go far from the shore.
+    en: Children, don’t go far from the shore.
     bg: Деца, не се отдалечавайте от брега.
     de: Kinder, entfernt euch nicht vom Ufer.
     fr: Les enfants, ne vous éloignez pas du bord.

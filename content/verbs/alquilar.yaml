@@ -4,13 +4,13 @@ publishedAt: 2026-12-14
 image: [houses, old-key]
 english: [rent, rents, rented, rented, renting]
 meanings:
-  en: [to rent, to hire, to let]
-  bg: [наемам, давам под наем]
+  en: [to rent, to hire, to let (a property)]
+  bg: [вземам под наем, давам под наем]
   de: [mieten, vermieten]
   fr: [louer]
   it: [affittare, noleggiare]
   pt: [alugar]
-  ru: [снимать, брать напрокат, сдавать]
+  ru: [арендовать, брать напрокат, сдавать (внаём)]
 synonyms: [arrendar]
 examples:
   - form: present el

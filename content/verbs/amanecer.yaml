@@ -8,7 +8,7 @@ meanings:
   en: [to get light, to dawn]
   bg: [съмва се, зазорява се]
   de: [hell werden, dämmern]
-  fr: [se lever (le jour), faire jour]
+  fr: [commencer à faire jour, se lever (en parlant du jour)]
   it: [albeggiare, fare giorno]
   pt: [amanhecer]
   ru: [светать, рассветать]

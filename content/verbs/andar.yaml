@@ -6,7 +6,7 @@ english: [walk, walks, walked, walked, walking]
 meanings:
   en: [to walk, to go, to work (of a machine)]
   bg: [ходя, вървя]
-  de: [gehen, laufen]
+  de: [gehen, laufen, funktionieren]
   fr: [marcher]
   it: [camminare, funzionare]
   pt: [andar, funcionar]

@@ -34,7 +34,7 @@ examples:
     ru: В последний момент мы добавили в список двух гостей.
   - form: negativeImperative tu
     es: _No añadas_ más sal, que ya está bueno.
-    en: Don't add any more salt, it's fine as it is.
+    en: Don’t add any more salt, it’s fine as it is.
     bg: Не добавяй повече сол, вече е вкусно.
     de: Gib kein Salz mehr dazu, es schmeckt schon gut.
     fr: N’ajoute plus de sel, c’est déjà bon.

@@ -4,7 +4,7 @@ publishedAt: 2027-03-29
 image: [candle, wind-face mirrored]
 english: [switch off, switches off, switched off, switched off, switching off]
 meanings:
-  en: [to switch off, to put out]
+  en: [to switch off, to put out (a fire)]
   bg: [изключвам, гася]
   de: [ausschalten, löschen]
   fr: [éteindre]
@@ -35,7 +35,7 @@ examples:
     ru: Пожарные потушили пожар за час.
   - form: presentPerfect tu
     es: ¿Seguro que _has apagado_ el horno?
-    en: Are you sure you've switched off the oven?
+    en: Are you sure you’ve switched off the oven?
     bg: Сигурен ли си, че си изключил фурната?
     de: Bist du sicher, dass du den Backofen ausgeschaltet hast?
     fr: Tu es sûr d’avoir éteint le four ?
@@ -44,7 +44,7 @@ examples:
     ru: Ты точно выключил духовку?
 phrases:
   - es: apagar la sed
-    en: to quench one's thirst
+    en: to quench one’s thirst
     bg: утолявам жаждата
     de: den Durst löschen
     fr: étancher sa soif

@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [automobile mirrored, p-button]
 english: [park, parks, parked, parked, parking]
 meanings:
-  en: [to park, to shelve]
+  en: [to park, to shelve (a plan)]
   bg: [паркирам, отлагам]
   de: [parken, zurückstellen]
   fr: [garer, se garer, mettre de côté]
@@ -33,7 +33,7 @@ examples:
     ru: Ты помнишь, на каком этаже припарковался?
   - form: presentProgressive yo
     es: Ya subo, que _estoy aparcando_.
-    en: I'll be right up, I'm just parking.
+    en: I’ll be right up, I’m just parking.
     bg: Ей сега се качвам, паркирам.
     de: Ich komme gleich hoch, ich parke gerade ein.
     fr: Je monte tout de suite, je suis en train de me garer.

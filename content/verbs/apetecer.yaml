@@ -13,13 +13,13 @@ note:
   pt: 'Funciona como gustar: a coisa desejada é o sujeito, e a pessoa é me, te, le, nos, os ou les. Me apetece un café significa “estou com vontade de tomar um café”.'
   ru: 'Употребляется как gustar: желаемое служит подлежащим, а человек обозначается местоимением me, te, le, nos, os или les. Me apetece un café значит «мне хочется кофе».'
 meanings:
-  en: [to feel like, to appeal to]
-  bg: [иска ми се]
-  de: [Lust haben auf]
-  fr: [faire envie, avoir envie de]
-  it: [avere voglia di]
-  pt: [ter vontade de, apetecer]
-  ru: [хотеться]
+  en: [to appeal to, to feel like (me apetece)]
+  bg: [привличам, иска ми се]
+  de: [Lust machen, Lust haben auf (me apetece)]
+  fr: [faire envie, avoir envie de (me apetece)]
+  it: [fare voglia, avere voglia di (me apetece)]
+  pt: [dar vontade, ter vontade de (me apetece)]
+  ru: [вызывать желание, хотеться]
 synonyms: [antojarse]
 examples:
   - form: present el

@@ -6,7 +6,7 @@ english: [applaud, applauds, applauded, applauded, applauding]
 meanings:
   en: [to applaud, to clap]
   bg: [ръкопляскам, аплодирам]
-  de: [klatschen, applaudieren]
+  de: [applaudieren, klatschen]
   fr: [applaudir]
   it: [applaudire]
   pt: [aplaudir]

@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [game-die, coin]
 english: [bet, bets, bet, bet, betting]
 meanings:
-  en: [to bet, to back]
+  en: [to bet, to back (a candidate or an idea)]
   bg: [залагам, обзалагам се]
   de: [wetten, setzen auf]
   fr: [parier, miser]

@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [people-hugging, flexed-biceps]
 english: [support, supports, supported, supported, supporting]
 meanings:
-  en: [to support, to lean, to rest]
+  en: [to support, to lean, to rest (something on)]
   bg: [подкрепям, облягам]
   de: [unterstützen, anlehnen]
   fr: [soutenir, appuyer]

@@ -25,7 +25,7 @@ examples:
     ru: Мы все здесь ценим твою искренность.
   - form: preterite el
     es: La doctora no _apreció_ ninguna fractura en la radiografía.
-    en: The doctor didn't see any fracture on the X-ray.
+    en: The doctor didn’t see any fracture on the X-ray.
     bg: Лекарката не забеляза счупване на рентгеновата снимка.
     de: Die Ärztin konnte auf dem Röntgenbild keinen Bruch erkennen.
     fr: Le médecin n’a décelé aucune fracture sur la radio.
@@ -34,7 +34,7 @@ examples:
     ru: Врач не увидела на снимке перелома.
   - form: imperfect yo
     es: De joven no _apreciaba_ la tranquilidad del campo.
-    en: When I was young I didn't appreciate the peace of the countryside.
+    en: When I was young I didn’t appreciate the peace of the countryside.
     bg: На младини не ценях спокойствието на село.
     de: Als ich jung war, schätzte ich die Ruhe auf dem Land nicht.
     fr: Jeune, je n’appréciais pas le calme de la campagne.

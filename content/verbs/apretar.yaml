@@ -44,7 +44,7 @@ examples:
     ru: Хорошенько затяни винты на стеллаже.
 phrases:
   - es: apretar el paso
-    en: to quicken one's pace
+    en: to quicken one’s pace
     bg: ускорявам крачка
     de: einen Schritt zulegen
     fr: presser le pas

@@ -6,11 +6,11 @@ english: [start up, starts up, started up, started up, starting up]
 meanings:
   en: [to start (an engine), to pull out, to tear off]
   bg: [паля (двигател), изтръгвам, откъсвам]
-  de: [anspringen, starten, ausreißen]
+  de: [starten (Motor), anspringen, ausreißen]
   fr: [démarrer, arracher]
   it: [mettere in moto, partire, strappare]
   pt: [dar a partida, arrancar]
-  ru: [заводить, заводиться, вырывать]
+  ru: [заводить (двигатель), заводиться, вырывать]
 synonyms: [extraer, encender]
 antonyms: [parar]
 examples:

@@ -6,7 +6,7 @@ english: [drag, drags, dragged, dragged, dragging]
 meanings:
   en: [to drag, to sweep away]
   bg: [влача, отнасям]
-  de: [schleifen, ziehen, mitreißen]
+  de: [schleppen, schleifen (über den Boden), mitreißen]
   fr: [traîner, emporter]
   it: [trascinare]
   pt: [arrastar]

@@ -17,7 +17,7 @@ antonyms: [romper, estropear]
 examples:
   - form: present tu
     es: Gritando no _arreglas_ nada.
-    en: You won't fix anything by shouting.
+    en: You won’t fix anything by shouting.
     bg: С викане нищо няма да оправиш.
     de: Mit Schreien löst du gar nichts.
     fr: Tu n’arranges rien en criant.
@@ -35,7 +35,7 @@ examples:
     ru: Сантехник починил кран за пять минут.
   - form: nearFuture nosotros
     es: _Vamos a arreglar_ el tejado antes del invierno.
-    en: We're going to fix the roof before winter.
+    en: We’re going to fix the roof before winter.
     bg: Ще поправим покрива преди зимата.
     de: Wir werden das Dach vor dem Winter reparieren.
     fr: Nous allons réparer le toit avant l’hiver.
@@ -44,7 +44,7 @@ examples:
     ru: Мы собираемся починить крышу до зимы.
 phrases:
   - es: arreglárselas solo
-    en: to manage on one's own
+    en: to manage on one’s own
     bg: оправям се сам
     de: allein zurechtkommen
     fr: se débrouiller seul

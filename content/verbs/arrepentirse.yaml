@@ -4,8 +4,8 @@ publishedAt: 2026-12-14
 image: [downcast-face-with-sweat, right-arrow-curving-left]
 english: [regret it, regrets it, regretted it, regretted it, regretting it]
 meanings:
-  en: [to regret, to repent, to change one's mind]
-  bg: [съжалявам, разкайвам се, отказвам се]
+  en: [to regret, to repent, to change one’s mind]
+  bg: [съжалявам, разкайвам се, размислям]
   de: [bereuen, es sich anders überlegen]
   fr: [regretter, se repentir]
   it: [pentirsi]
@@ -33,7 +33,7 @@ examples:
     ru: Сара пожалела, как только отправила сообщение.
   - form: future vosotros
     es: Venid a Cádiz, que no _os arrepentiréis_.
-    en: Come to Cádiz, you won't regret it.
+    en: Come to Cádiz, you won’t regret it.
     bg: Елате в Кадис, няма да съжалявате.
     de: Kommt nach Cádiz, ihr werdet es nicht bereuen.
     fr: Venez à Cadix, vous ne le regretterez pas.

@@ -7,9 +7,9 @@ meanings:
   en: [to arrest]
   bg: [арестувам]
   de: [verhaften, festnehmen]
-  fr: [arrêter]
+  fr: [arrêter (un suspect)]
   it: [arrestare]
-  pt: [prender]
+  pt: [prender (um suspeito), deter]
   ru: [арестовывать]
 synonyms: [detener, apresar]
 antonyms: [liberar, soltar]
@@ -34,7 +34,7 @@ examples:
     ru: Его арестовали за езду на угнанной машине.
   - form: future nosotros
     es: En cuanto tengamos pruebas, _arrestaremos_ a toda la banda.
-    en: As soon as we have evidence, we'll arrest the whole gang.
+    en: As soon as we have evidence, we’ll arrest the whole gang.
     bg: Щом имаме доказателства, ще арестуваме цялата банда.
     de: Sobald wir Beweise haben, werden wir die ganze Bande verhaften.
     fr: Dès que nous aurons des preuves, nous arrêterons toute la bande.

@@ -25,7 +25,7 @@ examples:
     ru: Уверяю тебя, я ничего не знал.
   - form: preterite tu
     es: Me _aseguraste_ que llegarías a tiempo.
-    en: You assured me you'd arrive on time.
+    en: You assured me you’d arrive on time.
     bg: Ти ме увери, че ще дойдеш навреме.
     de: Du hast mir versichert, dass du pünktlich kommen würdest.
     fr: Tu m’as assuré que tu arriverais à l’heure.
@@ -43,7 +43,7 @@ examples:
     ru: Свидетель уверял, что машина была красной.
   - form: future nosotros
     es: _Aseguraremos_ la casa contra incendios y robos.
-    en: We'll insure the house against fire and theft.
+    en: We’ll insure the house against fire and theft.
     bg: Ще застраховаме къщата срещу пожар и кражба.
     de: Wir werden das Haus gegen Feuer und Diebstahl versichern.
     fr: Nous assurerons la maison contre l’incendie et le vol.
@@ -61,7 +61,7 @@ examples:
     ru: Матросы закрепляют груз верёвками.
   - form: presentSubjunctive vosotros
     es: Conviene que _aseguréis_ bien la tienda de campaña.
-    en: You'd better secure the tent properly.
+    en: You’d better secure the tent properly.
     bg: Добре е да закрепите здраво палатката.
     de: Ihr solltet das Zelt gut sichern.
     fr: Il vaut mieux que vous fixiez bien la tente.

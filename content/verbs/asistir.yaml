@@ -7,9 +7,9 @@ meanings:
   en: [to attend, to assist]
   bg: [присъствам, оказвам помощ]
   de: [teilnehmen, beistehen]
-  fr: [assister, être présent]
+  fr: [assister à, porter assistance]
   it: [assistere, partecipare]
-  pt: [comparecer, assistir]
+  pt: [comparecer, assistir a, prestar assistência]
   ru: [присутствовать, посещать, оказывать помощь]
 synonyms: [acudir, ayudar]
 antonyms: [faltar]
@@ -34,7 +34,7 @@ examples:
     ru: На премьере присутствовало более тысячи человек.
   - form: future vosotros
     es: ¿_Asistiréis_ a la reunión de padres?
-    en: Will you both attend the parents’ meeting?
+    en: Will you all attend the parents’ meeting?
     bg: Ще присъствате ли на родителската среща?
     de: Werdet ihr am Elternabend teilnehmen?
     fr: Assisterez-vous à la réunion de parents ?

@@ -34,7 +34,7 @@ examples:
     ru: Я испугался, увидев счёт за электричество.
   - form: negativeImperative tu
     es: _No te asustes_, que soy yo.
-    en: Don't be scared, it's only me.
+    en: Don’t be scared, it’s only me.
     bg: Не се плаши, аз съм.
     de: Erschrick nicht, ich bin es nur.
     fr: N’aie pas peur, c’est moi.
@@ -43,7 +43,7 @@ examples:
     ru: Не пугайся, это я.
 phrases:
   - es: asustarse de su propia sombra
-    en: to be afraid of one's own shadow
+    en: to be afraid of one’s own shadow
     bg: плаша се от сянката си
     de: sich vor dem eigenen Schatten fürchten
     fr: avoir peur de son ombre

@@ -52,7 +52,7 @@ phrases:
     pt: ligar os pontos
     ru: сопоставить факты
   - es: atarse los cordones
-    en: to tie one's shoelaces
+    en: to tie one’s shoelaces
     bg: връзвам си връзките
     de: sich die Schuhe binden
     fr: faire ses lacets

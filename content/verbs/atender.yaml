@@ -10,13 +10,13 @@ meanings:
   fr: [s’occuper de, servir, être attentif]
   it: [servire, assistere, prestare attenzione]
   pt: [atender, prestar atenção]
-  ru: [обслуживать, принимать, внимательно слушать]
+  ru: [обслуживать, принимать (посетителей), внимательно слушать]
 synonyms: [asistir, cuidar, escuchar]
 antonyms: [desatender]
 examples:
   - form: present yo
     es: Un momento, señora, enseguida la _atiendo_.
-    en: One moment, madam, I'll be right with you.
+    en: One moment, madam, I’ll be right with you.
     bg: Един момент, госпожо, веднага ще ви обслужа.
     de: Einen Moment bitte, ich bediene Sie sofort.
     fr: Un instant, madame, je m’occupe de vous tout de suite.

@@ -16,7 +16,7 @@ antonyms: [acobardarse]
 examples:
   - form: present yo
     es: No _me atrevo_ a conducir de noche.
-    en: I don't dare drive at night.
+    en: I don’t dare drive at night.
     bg: Не смея да шофирам нощем.
     de: Ich traue mich nicht, nachts zu fahren.
     fr: Je n’ose pas conduire la nuit.

@@ -34,7 +34,7 @@ examples:
     ru: В январе мне повысили зарплату.
   - form: future nosotros
     es: _Aumentaremos_ la dosis poco a poco.
-    en: We'll increase the dose little by little.
+    en: We’ll increase the dose little by little.
     bg: Ще увеличаваме дозата постепенно.
     de: Wir werden die Dosis nach und nach erhöhen.
     fr: Nous augmenterons la dose petit à petit.

@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [ladder, down-arrow]
 english: [go down, goes down, went down, gone down, going down]
 meanings:
-  en: [to go down, to lower, to get off]
+  en: [to go down, to lower, to get off (a vehicle)]
   bg: [слизам, свалям, намалявам]
   de: [hinuntergehen, senken, aussteigen]
   fr: [descendre, baisser]

@@ -7,7 +7,7 @@ meanings:
   en: [to kiss]
   bg: [целувам]
   de: [küssen]
-  fr: [embrasser]
+  fr: [embrasser, donner un baiser]
   it: [baciare]
   pt: [beijar]
   ru: [целовать]

@@ -34,7 +34,7 @@ examples:
     ru: Я нечаянно удалил фотографии из отпуска.
   - form: negativeImperative el
     es: _No borre_ la pizarra todavía, por favor.
-    en: Please don't wipe the board yet.
+    en: Please don’t wipe the board yet.
     bg: Моля, не изтривайте още дъската.
     de: Bitte wischen Sie die Tafel noch nicht ab.
     fr: N’effacez pas encore le tableau, s’il vous plaît.

@@ -32,7 +32,7 @@ examples:
     ru: Лев зевнул и снова улёгся.
   - form: presentProgressive vosotros
     es: A la cama, que ya _estáis bostezando_.
-    en: Off to bed, you're all yawning already.
+    en: Off to bed, you’re all yawning already.
     bg: Хайде в леглото, че вече се прозявате.
     de: Ab ins Bett, ihr gähnt ja schon.
     fr: Au lit, vous bâillez déjà.

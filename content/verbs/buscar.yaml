@@ -15,7 +15,7 @@ antonyms: [encontrar]
 examples:
   - form: present yo
     es: _Busco_ un piso cerca del centro.
-    en: I'm looking for a flat near the centre.
+    en: I’m looking for a flat near the centre.
     bg: Търся апартамент близо до центъра.
     de: Ich suche eine Wohnung in Zentrumsnähe.
     fr: Je cherche un appartement près du centre.
@@ -42,7 +42,7 @@ examples:
     ru: Это та книга, которую ты искал?
   - form: future nosotros
     es: Si está cerrado, _buscaremos_ otro restaurante.
-    en: If it's closed, we'll look for another restaurant.
+    en: If it’s closed, we’ll look for another restaurant.
     bg: Ако е затворено, ще потърсим друг ресторант.
     de: Wenn es geschlossen ist, suchen wir ein anderes Restaurant.
     fr: Si c’est fermé, nous chercherons un autre restaurant.

@@ -5,18 +5,18 @@ image: [package, cat]
 english: [fit, fits, fitted, fitted, fitting]
 omitTenses: [presentProgressive, imperfectProgressive, imperative, negativeImperative]
 meanings:
-  en: [to fit]
+  en: [to fit (into a space)]
   bg: [побирам се, събирам се]
   de: [hineinpassen, Platz haben]
-  fr: [tenir, rentrer]
-  it: [starci, entrare]
+  fr: [tenir (dans un espace), rentrer]
+  it: [starci, entrare (in uno spazio)]
   pt: [caber]
   ru: [помещаться, вмещаться]
 synonyms: [entrar]
 examples:
   - form: present yo
     es: Muévete un poco, que no _quepo_.
-    en: Move over a bit; I don't fit.
+    en: Move over a bit; I don’t fit.
     bg: Мръдни малко, че не се побирам.
     de: Rück ein Stück, ich habe keinen Platz.
     fr: Pousse-toi un peu, je n’ai pas de place.
@@ -25,7 +25,7 @@ examples:
     ru: Подвинься немного, я не помещаюсь.
   - form: preterite el
     es: Al final el sofá no _cupo_ en el ascensor.
-    en: In the end the sofa didn't fit in the lift.
+    en: In the end the sofa didn’t fit in the lift.
     bg: Накрая диванът не се побра в асансьора.
     de: Am Ende passte das Sofa nicht in den Aufzug.
     fr: Finalement, le canapé n’est pas rentré dans l’ascenseur.

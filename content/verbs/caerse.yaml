@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [banana, face-with-head-bandage]
 english: [fall over, falls over, fell over, fallen over, falling over]
 meanings:
-  en: [to fall over, to fall off, to fall out]
+  en: [to fall over, to fall off, to fall out (of hair or teeth)]
   bg: [падам]
   de: [hinfallen, herunterfallen]
   fr: [tomber]
@@ -39,7 +39,7 @@ examples:
     de: Gib mir die Hand, damit du nicht hinfällst.
     fr: Donne-moi la main pour ne pas tomber.
     it: Dammi la mano, così non cadi.
-    pt: Me dê a mão para você não cair.
+    pt: Segure a minha mão para você não cair.
     ru: Дай мне руку, чтобы не упасть.
 phrases:
   - es: caerse de sueño

@@ -44,7 +44,7 @@ examples:
     ru: Запасные уже разминаются у боковой линии.
 phrases:
   - es: calentarse la cabeza
-    en: to rack one's brains
+    en: to rack one’s brains
     bg: блъскам си главата
     de: sich den Kopf zerbrechen
     fr: se casser la tête

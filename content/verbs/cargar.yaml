@@ -4,7 +4,7 @@ publishedAt: 2027-03-08
 image: [battery, articulated-lorry]
 english: [load, loads, loaded, loaded, loading]
 meanings:
-  en: [to load, to charge, to carry]
+  en: [to load, to charge (a battery), to carry]
   bg: [товаря, зареждам, нося]
   de: [laden, aufladen, schleppen]
   fr: [charger, porter]

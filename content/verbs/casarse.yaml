@@ -24,7 +24,7 @@ examples:
     ru: Моя лучшая подруга выходит замуж в сентябре.
   - form: preterite vosotros
     es: ¿En qué año _os casasteis_?
-    en: What year did you two get married?
+    en: What year did you get married?
     bg: Коя година се оженихте?
     de: In welchem Jahr habt ihr geheiratet?
     fr: En quelle année vous êtes-vous mariés ?

@@ -33,7 +33,7 @@ examples:
     ru: В сочельник мой свёкор приготовил ужин на двадцать человек.
   - form: presentProgressive vosotros
     es: ¿Qué _estáis cocinando_, que huele tan bien?
-    en: What are you two cooking that smells so good?
+    en: What are you all cooking that smells so good?
     bg: Какво готвите, че мирише толкова хубаво?
     de: Was kocht ihr da, das so gut riecht?
     fr: Qu’est-ce que vous cuisinez qui sent si bon ?

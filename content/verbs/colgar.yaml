@@ -4,13 +4,13 @@ publishedAt: 2026-12-14
 image: [framed-picture, hook]
 english: [hang, hangs, hung, hung, hanging]
 meanings:
-  en: [to hang, to hang up, to post online]
+  en: [to hang, to hang up (the phone), to post (online)]
   bg: [окачвам, затварям (телефона)]
-  de: [aufhängen, auflegen]
+  de: [aufhängen, auflegen (Telefon)]
   fr: [accrocher, suspendre, raccrocher]
-  it: [appendere, riattaccare]
+  it: [appendere, riattaccare (il telefono)]
   pt: [pendurar, desligar (o telefone)]
-  ru: [вешать, класть трубку]
+  ru: [вешать, класть (трубку)]
 reflexive: colgarse
 synonyms: [suspender, tender]
 antonyms: [descolgar]

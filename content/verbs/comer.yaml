@@ -17,7 +17,7 @@ antonyms: [ayunar]
 examples:
   - form: present nosotros
     es: Los domingos _comemos_ paella en casa de mis suegros.
-    en: On Sundays we eat paella at my in-laws'.
+    en: On Sundays we eat paella at my in-laws’.
     bg: В неделя ядем паеля у родителите на жена ми.
     de: Sonntags essen wir Paella bei meinen Schwiegereltern.
     fr: Le dimanche, nous mangeons de la paella chez mes beaux-parents.

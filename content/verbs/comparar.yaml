@@ -34,7 +34,7 @@ examples:
     ru: Эксперт сравнил две подписи.
   - form: imperative vosotros
     es: _Comparad_ vuestras respuestas con las del compañero.
-    en: Compare your answers with your partner's.
+    en: Compare your answers with your partner’s.
     bg: Сравнете отговорите си с тези на съученика си.
     de: Vergleicht eure Antworten mit denen eures Partners.
     fr: Comparez vos réponses avec celles de votre voisin.

@@ -6,7 +6,7 @@ english: [compete, competes, competed, competed, competing]
 meanings:
   en: [to compete]
   bg: [състезавам се, конкурирам се]
-  de: [konkurrieren, antreten]
+  de: [konkurrieren, antreten (im Wettkampf)]
   fr: [concourir, rivaliser]
   it: [competere, gareggiare]
   pt: [competir]

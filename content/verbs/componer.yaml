@@ -4,7 +4,7 @@ publishedAt: 2027-01-18
 image: [musical-score, fountain-pen]
 english: [compose, composes, composed, composed, composing]
 meanings:
-  en: [to compose, to make up]
+  en: [to compose, to make up (a whole)]
   bg: [композирам, съставям]
   de: [komponieren, bilden]
   fr: [composer]

@@ -43,7 +43,7 @@ examples:
     ru: Закрой глаза и сосредоточься на дыхании.
 phrases:
   - es: concentrarse en los estudios
-    en: to focus on one's studies
+    en: to focus on one’s studies
     bg: съсредоточавам се върху ученето
     de: sich aufs Lernen konzentrieren
     fr: se concentrer sur ses études

@@ -5,7 +5,7 @@ image: [page-facing-up, chequered-flag]
 english: [conclude, concludes, concluded, concluded, concluding]
 meanings:
   en: [to conclude, to finish]
-  bg: [приключвам, заключавам]
+  bg: [приключвам, правя извод]
   de: [abschließen, folgern]
   fr: [conclure, terminer]
   it: [concludere]

@@ -6,11 +6,11 @@ english: [drive, drives, drove, driven, driving]
 meanings:
   en: [to drive, to lead]
   bg: [шофирам, карам, водя]
-  de: [fahren, führen]
+  de: [fahren (ein Fahrzeug), führen]
   fr: [conduire, mener]
   it: [guidare, condurre]
   pt: [dirigir, conduzir]
-  ru: [водить, вести]
+  ru: [водить (машину), вести]
 synonyms: [guiar, llevar]
 examples:
   - form: present yo

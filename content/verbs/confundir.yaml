@@ -35,7 +35,7 @@ examples:
     ru: Я перепутал соль с сахаром.
   - form: presentProgressive vosotros
     es: Me _estáis confundiendo_ con tantas explicaciones.
-    en: You're all confusing me with so many explanations.
+    en: You’re all confusing me with so many explanations.
     bg: Обърквате ме с толкова обяснения.
     de: Ihr verwirrt mich mit euren vielen Erklärungen.
     fr: Vous m’embrouillez avec toutes ces explications.

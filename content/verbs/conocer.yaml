@@ -19,7 +19,7 @@ meanings:
   fr: [connaître, faire la connaissance de]
   it: [conoscere]
   pt: [conhecer]
-  ru: [знать, знакомиться]
+  ru: [знать, быть знакомым, знакомиться]
 reflexive: conocerse
 antonyms: [desconocer, ignorar]
 examples:

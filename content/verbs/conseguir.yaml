@@ -10,7 +10,7 @@ meanings:
   fr: [obtenir, réussir à]
   it: [ottenere, riuscire a]
   pt: [conseguir, obter]
-  ru: [получать, добиваться, удаваться]
+  ru: [получать, добиваться, достигать]
 synonyms: [lograr, obtener, alcanzar]
 antonyms: [perder]
 examples:
@@ -43,7 +43,7 @@ examples:
     ru: В детстве ты всегда добивалась своего.
   - form: future vosotros
     es: Discutiendo así no _conseguiréis_ nada.
-    en: You two won’t achieve anything by arguing like that.
+    en: None of you will achieve anything by arguing like that.
     bg: Като се карате така, няма да постигнете нищо.
     de: Wenn ihr so streitet, werdet ihr nichts erreichen.
     fr: Vous n’obtiendrez rien en vous disputant comme ça.

@@ -52,7 +52,7 @@ examples:
     ru: Мы рассмотрим ваше предложение с большим интересом.
   - form: presentProgressive vosotros
     es: ¿De verdad _estáis considerando_ vender el piso?
-    en: Are you two really considering selling the flat?
+    en: Are you really considering selling the flat?
     bg: Наистина ли обмисляте да продадете апартамента?
     de: Erwägt ihr wirklich, die Wohnung zu verkaufen?
     fr: Vous envisagez vraiment de vendre l’appartement ?

@@ -35,7 +35,7 @@ examples:
     ru: Прошлой зимой мы израсходовали меньше газа.
   - form: presentPerfect tu
     es: Ya _has consumido_ todos los datos de tu tarifa.
-    en: You've already used up all the data on your plan.
+    en: You’ve already used up all the data on your plan.
     bg: Вече си изразходвал всички мобилни данни от плана си.
     de: Du hast schon dein ganzes Datenvolumen verbraucht.
     fr: Tu as déjà consommé toutes les données de ton forfait.

@@ -43,7 +43,7 @@ examples:
     ru: В коробках лежали письма и старые фотографии.
 phrases:
   - es: contener la respiración
-    en: to hold one's breath
+    en: to hold one’s breath
     bg: задържам дъха си
     de: den Atem anhalten
     fr: retenir son souffle

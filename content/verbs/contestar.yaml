@@ -9,7 +9,7 @@ meanings:
   de: [antworten, beantworten]
   fr: [répondre]
   it: [rispondere]
-  pt: [responder, atender]
+  pt: [responder, atender (o telefone)]
   ru: [отвечать]
 synonyms: [responder]
 antonyms: [preguntar]

@@ -42,7 +42,7 @@ examples:
     ru: Вы все внесли вклад в успех фестиваля.
 phrases:
   - es: contribuir con su granito de arena
-    en: to do one's bit
+    en: to do one’s bit
     bg: давам своя скромен принос
     de: sein Scherflein beitragen
     fr: apporter sa pierre à l’édifice

@@ -17,7 +17,7 @@ antonyms: [disuadir]
 examples:
   - form: present el
     es: Ese color no me _convence_ para el salón.
-    en: I'm not convinced by that colour for the living room.
+    en: I’m not convinced by that colour for the living room.
     bg: Този цвят не ми се струва подходящ за хола.
     de: Diese Farbe überzeugt mich fürs Wohnzimmer nicht.
     fr: Cette couleur ne me convainc pas pour le salon.
@@ -35,7 +35,7 @@ examples:
     ru: Как вы уговорили родителей?
   - form: presentPerfect tu
     es: Vale, me _has convencido_, voy contigo.
-    en: All right, you've convinced me; I'm coming with you.
+    en: All right, you’ve convinced me; I’m coming with you.
     bg: Добре, убеди ме, идвам с теб.
     de: Na gut, du hast mich überzeugt, ich komme mit.
     fr: D’accord, tu m’as convaincu, je viens avec toi.

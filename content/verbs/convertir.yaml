@@ -43,7 +43,7 @@ examples:
     ru: В детстве я превращала любую коробку в замок.
   - form: future nosotros
     es: Algún día _convertiremos_ el garaje en un taller.
-    en: One day we'll turn the garage into a workshop.
+    en: One day we’ll turn the garage into a workshop.
     bg: Някой ден ще превърнем гаража в работилница.
     de: Eines Tages werden wir die Garage zur Werkstatt umbauen.
     fr: Un jour, nous transformerons le garage en atelier.
@@ -52,7 +52,7 @@ examples:
     ru: Когда-нибудь мы превратим гараж в мастерскую.
   - form: presentProgressive vosotros
     es: ¡_Estáis convirtiendo_ el salón en una pocilga!
-    en: You're turning the living room into a pigsty!
+    en: You’re turning the living room into a pigsty!
     bg: Превръщате хола в кочина!
     de: Ihr verwandelt das Wohnzimmer in einen Schweinestall!
     fr: Vous êtes en train de transformer le salon en porcherie !

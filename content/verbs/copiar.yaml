@@ -4,12 +4,12 @@ publishedAt: 2026-12-14
 image: [printer, bookmark-tabs]
 english: [copy, copies, copied, copied, copying]
 meanings:
-  en: [to copy, to cheat in an exam]
+  en: [to copy, to cheat (in an exam)]
   bg: [копирам, преписвам]
   de: [kopieren, abschreiben]
   fr: [copier, recopier]
   it: [copiare]
-  pt: [copiar, colar na prova]
+  pt: [copiar, colar (na prova)]
   ru: [копировать, списывать, переписывать]
 synonyms: [imitar, reproducir]
 examples:

@@ -33,7 +33,7 @@ examples:
     ru: Я добежал до остановки, но опоздал на автобус.
   - form: negativeImperative vosotros
     es: _No corráis_, que el suelo está mojado.
-    en: Don't run; the floor is wet.
+    en: Don’t run; the floor is wet.
     bg: Не тичайте, подът е мокър.
     de: Rennt nicht, der Boden ist nass.
     fr: Ne courez pas, le sol est mouillé.

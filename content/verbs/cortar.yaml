@@ -17,7 +17,7 @@ antonyms: [unir]
 examples:
   - form: present el
     es: Este cuchillo no _corta_ nada.
-    en: This knife doesn't cut at all.
+    en: This knife doesn’t cut at all.
     bg: Този нож изобщо не реже.
     de: Dieses Messer schneidet überhaupt nicht.
     fr: Ce couteau ne coupe pas du tout.

@@ -6,7 +6,7 @@ english: [cost, costs, cost, cost, costing]
 kind: thirdPerson
 meanings:
   en: [to cost, to be difficult]
-  bg: [струвам, трудно ми е]
+  bg: [струвам, затруднявам]
   de: [kosten, schwerfallen]
   fr: [coûter, être difficile]
   it: [costare, essere difficile]

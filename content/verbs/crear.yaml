@@ -52,7 +52,7 @@ examples:
     ru: Новый завод создаст двести рабочих мест.
   - form: presentProgressive yo
     es: _Estoy creando_ un videojuego con dos amigos.
-    en: I'm creating a video game with two friends.
+    en: I’m creating a video game with two friends.
     bg: Създавам видеоигра с двама приятели.
     de: Ich entwickle gerade mit zwei Freunden ein Videospiel.
     fr: Je suis en train de créer un jeu vidéo avec deux amis.

@@ -34,7 +34,7 @@ examples:
     ru: Мы с Пабло выросли в одном районе.
   - form: presentPerfect tu
     es: ¡Cuánto _has crecido_ desde el verano!
-    en: How you've grown since the summer!
+    en: How you’ve grown since the summer!
     bg: Колко си пораснал от лятото!
     de: Wie du seit dem Sommer gewachsen bist!
     fr: Comme tu as grandi depuis l’été !

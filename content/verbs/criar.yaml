@@ -4,13 +4,13 @@ publishedAt: 2027-05-10
 image: [person-feeding-baby, front-facing-baby-chick]
 english: [raise, raises, raised, raised, raising]
 meanings:
-  en: [to raise, to bring up, to breed]
+  en: [to bring up, to raise (animals), to breed]
   bg: [отглеждам, възпитавам, развъждам]
   de: [großziehen, züchten]
-  fr: [élever]
-  it: [crescere, allevare]
-  pt: [criar]
-  ru: [растить, воспитывать, разводить]
+  fr: [élever (des enfants ou des animaux)]
+  it: [allevare, crescere (un figlio)]
+  pt: [criar (filhos ou animais)]
+  ru: [растить, воспитывать, разводить (животных)]
 reflexive: criarse
 synonyms: [educar]
 examples:

@@ -34,7 +34,7 @@ examples:
     ru: Я пересёк пролив на рыбацком судне.
   - form: negativeImperative vosotros
     es: _No crucéis_ con el semáforo en rojo.
-    en: Don't cross when the light is red.
+    en: Don’t cross when the light is red.
     bg: Не пресичайте на червено.
     de: Geht nicht bei Rot über die Straße.
     fr: Ne traversez pas au feu rouge.
@@ -43,7 +43,7 @@ examples:
     ru: Не переходите на красный свет.
 phrases:
   - es: cruzar los dedos
-    en: to cross one's fingers
+    en: to cross one’s fingers
     bg: стискам палци
     de: die Daumen drücken
     fr: croiser les doigts

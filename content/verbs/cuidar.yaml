@@ -35,7 +35,7 @@ examples:
     ru: Медсёстры ухаживали за мной с большой теплотой.
   - form: nearFuture yo
     es: Este sábado _voy a cuidar_ a mis sobrinos.
-    en: I'm going to look after my nephews this Saturday.
+    en: I’m going to look after my nephews this Saturday.
     bg: Тази събота ще гледам племенниците си.
     de: Diesen Samstag werde ich auf meine Neffen aufpassen.
     fr: Ce samedi, je vais garder mes neveux.
@@ -49,5 +49,5 @@ phrases:
     de: pass auf dich auf!
     fr: prends soin de toi !
     it: abbi cura di te!
-    pt: se cuida!
+    pt: cuide-se!
     ru: береги себя!

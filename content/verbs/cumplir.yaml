@@ -6,7 +6,7 @@ english: [fulfil, fulfils, fulfilled, fulfilled, fulfilling]
 meanings:
   en: [to fulfil, to turn (an age), to comply with]
   bg: [изпълнявам, навършвам, спазвам]
-  de: [erfüllen, (Jahre) alt werden, einhalten]
+  de: [erfüllen, vollenden (Lebensjahr), einhalten]
   fr: [accomplir, avoir (un âge), respecter]
   it: [compiere, mantenere (una promessa), rispettare]
   pt: [cumprir, fazer (anos)]

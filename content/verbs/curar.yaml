@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [mending-heart, pill]
 english: [cure, cures, cured, cured, curing]
 meanings:
-  en: [to cure, to heal, to treat]
+  en: [to cure, to heal, to treat (an illness)]
   bg: [лекувам, изцелявам]
   de: [heilen, behandeln]
   fr: [guérir, soigner]
@@ -17,7 +17,7 @@ antonyms: [herir]
 examples:
   - form: present ellos
     es: Los antibióticos no _curan_ la gripe.
-    en: Antibiotics don't cure flu.
+    en: Antibiotics don’t cure flu.
     bg: Антибиотиците не лекуват грипа.
     de: Antibiotika heilen keine Grippe.
     fr: Les antibiotiques ne guérissent pas la grippe.
@@ -26,7 +26,7 @@ examples:
     ru: Антибиотики не лечат грипп.
   - form: preterite el
     es: La veterinaria le _curó_ la pata al gato.
-    en: The vet treated the cat's paw.
+    en: The vet treated the cat’s paw.
     bg: Ветеринарката излекува лапата на котката.
     de: Die Tierärztin behandelte die Pfote der Katze.
     fr: La vétérinaire a soigné la patte du chat.
@@ -35,7 +35,7 @@ examples:
     ru: Ветеринар вылечила коту лапу.
   - form: nearFuture yo
     es: Siéntate, que te _voy a curar_ esa herida.
-    en: Sit down; I'm going to dress that wound for you.
+    en: Sit down; I’m going to dress that wound for you.
     bg: Седни, ще ти обработя раната.
     de: Setz dich, ich versorge dir die Wunde.
     fr: Assieds-toi, je vais te soigner cette plaie.

@@ -15,7 +15,7 @@ note:
   ru: Deber + инфинитив выражает обязанность, а deber de + инфинитив выражает предположение. С существительным deber означает «быть должным что-либо».
 meanings:
   en: [to have to, to owe]
-  bg: [трябва да, дължа]
+  bg: [длъжен съм, трябва да, дължа]
   de: [müssen, sollen, schulden]
   fr: [devoir]
   it: [dovere]

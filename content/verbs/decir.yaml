@@ -16,7 +16,7 @@ antonyms: [callar]
 examples:
   - form: present ellos
     es: _Dicen_ que mañana va a nevar.
-    en: They say it's going to snow tomorrow.
+    en: They say it’s going to snow tomorrow.
     bg: Казват, че утре ще вали сняг.
     de: Man sagt, dass es morgen schneien wird.
     fr: On dit qu’il va neiger demain.
@@ -34,7 +34,7 @@ examples:
     ru: Что тебе вчера сказал врач?
   - form: imperfect vosotros
     es: ¿No _decíais_ que el hotel era barato?
-    en: Weren't you all saying the hotel was cheap?
+    en: Weren’t you all saying the hotel was cheap?
     bg: Нали казвахте, че хотелът е евтин?
     de: Sagtet ihr nicht, das Hotel sei billig?
     fr: Vous ne disiez pas que l’hôtel était bon marché ?
@@ -43,7 +43,7 @@ examples:
     ru: Разве вы не говорили, что гостиница дешёвая?
   - form: future yo
     es: Tranquila, no le _diré_ nada a mamá.
-    en: Don't worry, I won't say anything to Mum.
+    en: Don’t worry, I won’t say anything to Mum.
     bg: Спокойно, няма да кажа нищо на мама.
     de: Keine Sorge, ich werde Mama nichts sagen.
     fr: Ne t’inquiète pas, je ne dirai rien à maman.
@@ -52,7 +52,7 @@ examples:
     ru: Не волнуйся, я ничего не скажу маме.
   - form: presentProgressive nosotros
     es: En el fondo, los dos _estamos diciendo_ lo mismo.
-    en: We're both basically saying the same thing.
+    en: We’re both basically saying the same thing.
     bg: Всъщност и двамата казваме едно и също.
     de: Im Grunde sagen wir beide dasselbe.
     fr: Au fond, nous disons tous les deux la même chose.

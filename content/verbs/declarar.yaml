@@ -6,7 +6,7 @@ english: [declare, declares, declared, declared, declaring]
 meanings:
   en: [to declare, to state, to testify]
   bg: [декларирам, заявявам, давам показания]
-  de: [erklären, aussagen, deklarieren]
+  de: [verkünden, aussagen, deklarieren]
   fr: [déclarer, témoigner]
   it: [dichiarare, deporre]
   pt: [declarar, depor]

@@ -33,7 +33,7 @@ examples:
     ru: Я украсила торт клубникой и сливками.
   - form: nearFuture vosotros
     es: ¿Cómo _vais a decorar_ el cuarto del bebé?
-    en: How are you going to decorate the baby's room?
+    en: How are you going to decorate the baby’s room?
     bg: Как ще декорирате стаята на бебето?
     de: Wie werdet ihr das Babyzimmer einrichten?
     fr: Comment allez-vous décorer la chambre du bébé ?

@@ -10,7 +10,7 @@ meanings:
   fr: [se consacrer, faire comme métier]
   it: [dedicarsi, occuparsi]
   pt: [dedicar-se, trabalhar com]
-  ru: [посвящать себя, заниматься]
+  ru: [заниматься (по профессии), посвящать себя]
 synonyms: [ocuparse, consagrarse]
 examples:
   - form: present el

@@ -32,7 +32,7 @@ examples:
     ru: Ученица произнесла слово по буквам без единой ошибки.
   - form: presentPerfect yo
     es: Ya le _he deletreado_ mi correo dos veces.
-    en: I've already spelt out my email address for him twice.
+    en: I’ve already spelt out my email address for him twice.
     bg: Вече два пъти му казах имейла си буква по буква.
     de: Ich habe ihm meine E-Mail-Adresse schon zweimal buchstabiert.
     fr: Je lui ai déjà épelé mon adresse e-mail deux fois.

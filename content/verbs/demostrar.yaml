@@ -25,7 +25,7 @@ examples:
     ru: Эти фотографии доказывают, что я был прав.
   - form: preterite el
     es: La abogada _demostró_ la inocencia de su cliente.
-    en: The lawyer proved her client's innocence.
+    en: The lawyer proved her client’s innocence.
     bg: Адвокатката доказа невинността на клиента си.
     de: Die Anwältin bewies die Unschuld ihres Mandanten.
     fr: L’avocate a prouvé l’innocence de son client.
@@ -34,7 +34,7 @@ examples:
     ru: Адвокат доказала невиновность своего клиента.
   - form: presentPerfect vosotros
     es: Hoy _habéis demostrado_ que sois un gran equipo.
-    en: Today you have shown that you're a great team.
+    en: Today you have shown that you’re a great team.
     bg: Днес показахте, че сте страхотен отбор.
     de: Heute habt ihr gezeigt, dass ihr ein tolles Team seid.
     fr: Aujourd’hui, vous avez montré que vous êtes une grande équipe.

@@ -4,9 +4,9 @@ publishedAt: 2026-12-14
 image: [police-officer, memo]
 english: [report, reports, reported, reported, reporting]
 meanings:
-  en: [to report, to denounce]
+  en: [to report (a crime), to denounce]
   bg: [подавам жалба, изобличавам]
-  de: [anzeigen, anprangern]
+  de: [anzeigen (bei der Polizei), anprangern]
   fr: [dénoncer, signaler, porter plainte]
   it: [denunciare]
   pt: [denunciar]

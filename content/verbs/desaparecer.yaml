@@ -16,7 +16,7 @@ antonyms: [aparecer]
 examples:
   - form: present tu
     es: Siempre _desapareces_ cuando hay que recoger.
-    en: You always disappear when it's time to tidy up.
+    en: You always disappear when it’s time to tidy up.
     bg: Винаги изчезваш, когато трябва да се разтребва.
     de: Du verschwindest immer, wenn aufgeräumt werden muss.
     fr: Tu disparais toujours quand il faut ranger.

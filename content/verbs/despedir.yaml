@@ -4,10 +4,10 @@ publishedAt: 2026-12-14
 image: [briefcase, waving-hand]
 english: [dismiss, dismisses, dismissed, dismissed, dismissing]
 meanings:
-  en: [to dismiss, to see off, to give off]
-  bg: [уволнявам, изпращам, излъчвам]
+  en: [to dismiss, to see off, to give off (a smell)]
+  bg: [уволнявам, изпращам (на тръгване), излъчвам]
   de: [entlassen, verabschieden, verströmen]
-  fr: [licencier, dire au revoir à, dégager]
+  fr: [licencier, dire au revoir à, dégager (une odeur)]
   it: [licenziare, salutare, emanare]
   pt: [demitir, despedir-se de, exalar]
   ru: [увольнять, провожать, испускать]

@@ -8,7 +8,7 @@ meanings:
   bg: [сбогувам се]
   de: [sich verabschieden]
   fr: [dire au revoir, prendre congé]
-  it: [salutare, congedarsi]
+  it: [congedarsi, salutare (andando via)]
   pt: [despedir-se]
   ru: [прощаться]
 antonyms: [saludar]
@@ -33,7 +33,7 @@ examples:
     ru: В то утро мы попрощались на перроне.
   - form: imperative tu
     es: _Despídete_ de los abuelos, que nos vamos.
-    en: Say goodbye to Grandma and Grandad; we're leaving.
+    en: Say goodbye to Grandma and Grandad; we’re leaving.
     bg: Кажи довиждане на баба и дядо, тръгваме си.
     de: Verabschiede dich von Oma und Opa, wir gehen.
     fr: Dis au revoir à papi et mamie, on s’en va.

@@ -4,9 +4,9 @@ publishedAt: 2026-12-14
 image: [airplane-departure, cloud]
 english: [take off, takes off, took off, taken off, taking off]
 meanings:
-  en: [to take off, to unstick]
+  en: [to take off (of an aircraft), to unstick]
   bg: [излитам, отлепям]
-  de: [abheben, ablösen]
+  de: [abheben (Flugzeug), ablösen]
   fr: [décoller]
   it: [decollare, staccare]
   pt: [decolar, descolar]
@@ -35,7 +35,7 @@ examples:
     ru: Я отклеил этикетку горячей водой.
   - form: future nosotros
     es: _Despegaremos_ en cuanto se levante la niebla.
-    en: We'll take off as soon as the fog lifts.
+    en: We’ll take off as soon as the fog lifts.
     bg: Ще излетим веднага щом се вдигне мъглата.
     de: Wir werden abheben, sobald sich der Nebel lichtet.
     fr: Nous décollerons dès que le brouillard se lèvera.

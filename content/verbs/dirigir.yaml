@@ -4,12 +4,12 @@ publishedAt: 2026-12-14
 image: [clapper-board, megaphone]
 english: [direct, directs, directed, directed, directing]
 meanings:
-  en: [to direct, to manage, to conduct]
+  en: [to direct, to manage, to conduct (an orchestra)]
   bg: [ръководя, режисирам, насочвам]
   de: [leiten, Regie führen, richten]
-  fr: [diriger, réaliser, adresser]
+  fr: [diriger, réaliser (un film), adresser]
   it: [dirigere, rivolgere]
-  pt: [dirigir, administrar, reger]
+  pt: [dirigir (uma empresa ou um filme), administrar, reger]
   ru: [руководить, режиссировать, направлять]
 reflexive: dirigirse
 synonyms: [gestionar, liderar, guiar]

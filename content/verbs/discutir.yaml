@@ -15,7 +15,7 @@ synonyms: [reñir, debatir]
 examples:
   - form: present vosotros
     es: ¿Por qué _discutís_ siempre por el mando?
-    en: Why do you two always argue over the remote?
+    en: Why do you all keep arguing over the remote?
     bg: Защо все се карате за дистанционното?
     de: Warum streitet ihr immer um die Fernbedienung?
     fr: Pourquoi vous disputez-vous toujours pour la télécommande ?

@@ -7,7 +7,7 @@ meanings:
   en: [to enjoy]
   bg: [наслаждавам се]
   de: [genießen]
-  fr: [profiter, apprécier]
+  fr: [profiter de, apprécier]
   it: [godersi, divertirsi]
   pt: [aproveitar, desfrutar]
   ru: [наслаждаться, получать удовольствие]
@@ -25,7 +25,7 @@ examples:
     ru: Мой отец с удовольствием готовит для всей семьи.
   - form: preterite nosotros
     es: _Disfrutamos_ muchísimo del concierto de anoche.
-    en: We really enjoyed last night's concert.
+    en: We really enjoyed last night’s concert.
     bg: Снощният концерт ни достави огромно удоволствие.
     de: Wir haben das Konzert gestern Abend sehr genossen.
     fr: Nous avons beaucoup apprécié le concert d’hier soir.
@@ -34,7 +34,7 @@ examples:
     ru: Мы получили огромное удовольствие от вчерашнего концерта.
   - form: imperative tu
     es: _Disfruta_ del sol, que mañana llueve.
-    en: Enjoy the sun; it's going to rain tomorrow.
+    en: Enjoy the sun; it’s going to rain tomorrow.
     bg: Наслаждавай се на слънцето, че утре ще вали.
     de: Genieß die Sonne, morgen regnet es.
     fr: Profite du soleil, demain il va pleuvoir.

@@ -6,7 +6,7 @@ english: [decrease, decreases, decreased, decreased, decreasing]
 meanings:
   en: [to decrease, to reduce]
   bg: [намалявам]
-  de: [abnehmen, verringern]
+  de: [sich verringern, verringern, nachlassen]
   fr: [diminuer]
   it: [diminuire]
   pt: [diminuir]

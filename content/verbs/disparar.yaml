@@ -7,8 +7,8 @@ meanings:
   en: [to shoot, to fire]
   bg: [стрелям]
   de: [schießen, abfeuern]
-  fr: [tirer]
-  it: [sparare, tirare]
+  fr: [tirer (avec une arme)]
+  it: [sparare, tirare (in porta)]
   pt: [disparar, atirar]
   ru: [стрелять]
 reflexive: dispararse

@@ -4,13 +4,13 @@ publishedAt: 2027-03-08
 image: [t-shirt, right-arrow-curving-down]
 english: [fold, folds, folded, folded, folding]
 meanings:
-  en: [to fold, to bend, to dub]
+  en: [to fold, to bend, to dub (a film)]
   bg: [сгъвам, огъвам, дублирам]
   de: [falten, biegen, synchronisieren]
-  fr: [plier, courber, doubler]
+  fr: [plier, courber, doubler (un film)]
   it: [piegare, doppiare]
   pt: [dobrar, dublar]
-  ru: [складывать, сгибать, дублировать]
+  ru: [складывать (пополам), сгибать, дублировать (фильм)]
 reflexive: doblarse
 synonyms: [plegar, torcer]
 antonyms: [desdoblar, enderezar]

@@ -14,12 +14,12 @@ note:
   ru: 'Употребляется как gustar: то, что болит, служит подлежащим, а человек обозначается местоимением me, te, le, nos, os или les. Нужен артикль, а не притяжательное местоимение: me duele la cabeza.'
 meanings:
   en: [to hurt, to ache]
-  bg: [боли]
+  bg: [причинявам болка, боли ме]
   de: [wehtun, schmerzen]
   fr: [faire mal]
   it: [fare male]
   pt: [doer]
-  ru: [болеть, причинять боль]
+  ru: [причинять боль, болеть (о части тела)]
 synonyms: [molestar]
 examples:
   - form: present ellos

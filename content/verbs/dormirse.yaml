@@ -10,7 +10,7 @@ meanings:
   fr: [s’endormir, ne pas se réveiller à temps]
   it: [addormentarsi, non svegliarsi in tempo]
   pt: [adormecer, pegar no sono, dormir demais]
-  ru: [засыпать, просыпать]
+  ru: [засыпать, просыпать (не просыпаться вовремя)]
 synonyms: [adormecerse]
 antonyms: [despertarse]
 examples:
@@ -43,7 +43,7 @@ examples:
     ru: Сегодня я проспал и опоздал на поезд.
 phrases:
   - es: dormirse en los laureles
-    en: to rest on one's laurels
+    en: to rest on one’s laurels
     bg: лежа на стари лаври
     de: sich auf seinen Lorbeeren ausruhen
     fr: se reposer sur ses lauriers

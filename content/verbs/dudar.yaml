@@ -34,7 +34,7 @@ examples:
     ru: Сара секунду поколебалась, прежде чем поставить подпись.
   - form: negativeImperative vosotros
     es: _No dudéis_ en llamarme si necesitáis algo.
-    en: Don't hesitate to call me if you need anything.
+    en: Don’t hesitate to call me if you need anything.
     bg: Не се колебайте да ми се обадите, ако ви трябва нещо.
     de: Zögert nicht, mich anzurufen, wenn ihr etwas braucht.
     fr: N’hésitez pas à m’appeler si vous avez besoin de quelque chose.

@@ -9,7 +9,7 @@ meanings:
   de: [werfen, gießen, hinauswerfen]
   fr: [jeter, verser, renvoyer]
   it: [gettare, versare, cacciare]
-  pt: [jogar, despejar, expulsar]
+  pt: [jogar (lançar), despejar, expulsar]
   ru: [бросать, наливать, выгонять]
 reflexive: echarse
 synonyms: [tirar, verter, expulsar]

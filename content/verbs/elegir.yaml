@@ -34,7 +34,7 @@ examples:
     ru: Одноклассники выбрали её старостой.
   - form: presentPerfect vosotros
     es: ¿Ya _habéis elegido_ nombre para la niña?
-    en: Have you two chosen a name for the baby girl yet?
+    en: Have you chosen a name for the baby girl yet?
     bg: Избрахте ли вече име за момиченцето?
     de: Habt ihr schon einen Namen für die Kleine ausgesucht?
     fr: Vous avez déjà choisi un prénom pour la petite ?

@@ -13,12 +13,12 @@ note:
   pt: 'Funciona como gustar: aquilo que se adora é o sujeito, e a pessoa é me, te, le, nos, os ou les. Me encanta el mar significa “adoro o mar”; nunca leva mucho.'
   ru: 'Употребляется как gustar: то, что нравится, служит подлежащим, а человек обозначается через me, te, le, nos, os или les. Me encanta el mar значит «я обожаю море»; mucho не добавляют.'
 meanings:
-  en: [to love (something), to delight]
+  en: [to delight, to love (me encanta)]
   bg: [много се харесвам, очаровам]
   de: [sehr gefallen, begeistern]
   fr: [plaire beaucoup, enchanter]
   it: [piacere moltissimo, incantare]
-  pt: [adorar (algo), encantar]
+  pt: [encantar, adorar (me encanta)]
   ru: [очень нравиться, очаровывать]
 synonyms: [fascinar, entusiasmar, gustar]
 antonyms: [disgustar, horrorizar]
@@ -43,7 +43,7 @@ examples:
     ru: Моим родителям очень понравился Толедо.
   - form: conditional el
     es: Nos _encantaría_ volver a veros pronto.
-    en: We'd love to see you all again soon.
+    en: We’d love to see you all again soon.
     bg: Много бихме искали да ви видим пак скоро.
     de: Wir würden euch sehr gern bald wiedersehen.
     fr: Nous serions ravis de vous revoir bientôt.

@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [birthday-cake, spiral-notepad]
 english: [order, orders, ordered, ordered, ordering]
 meanings:
-  en: [to order, to commission, to entrust]
+  en: [to order (goods), to commission, to entrust]
   bg: [поръчвам, възлагам]
   de: [bestellen, beauftragen]
   fr: [commander, charger de]

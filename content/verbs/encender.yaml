@@ -17,7 +17,7 @@ antonyms: [apagar]
 examples:
   - form: present ellos
     es: Mis padres no _encienden_ la calefacción hasta noviembre.
-    en: My parents don't turn the heating on until November.
+    en: My parents don’t turn the heating on until November.
     bg: Родителите ми не пускат отоплението до ноември.
     de: Meine Eltern schalten die Heizung erst im November ein.
     fr: Mes parents n’allument pas le chauffage avant novembre.

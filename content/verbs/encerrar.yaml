@@ -5,7 +5,7 @@ image: [locked-with-key, ewe]
 english: [lock up, locks up, locked up, locked up, locking up]
 meanings:
   en: [to lock up, to shut in]
-  bg: [затварям, заключвам]
+  bg: [заключвам, затварям (някого)]
   de: [einsperren, einschließen]
   fr: [enfermer]
   it: [rinchiudere]

@@ -6,7 +6,7 @@ english: [plug in, plugs in, plugged in, plugged in, plugging in]
 meanings:
   en: [to plug in]
   bg: [включвам в контакта]
-  de: [einstecken, anschließen]
+  de: [einstecken (Stecker), anschließen]
   fr: [brancher]
   it: [attaccare alla presa, collegare]
   pt: [ligar na tomada]

@@ -17,7 +17,7 @@ antonyms: [perder]
 examples:
   - form: present yo
     es: No _encuentro_ el mando de la tele.
-    en: I can't find the TV remote.
+    en: I can’t find the TV remote.
     bg: Не мога да намеря дистанционното на телевизора.
     de: Ich finde die Fernbedienung nicht.
     fr: Je ne trouve pas la télécommande.
@@ -44,7 +44,7 @@ examples:
     ru: Мой отец всегда находил самые лучшие грибы.
   - form: future vosotros
     es: _Encontraréis_ toallas limpias en el segundo cajón.
-    en: You'll find clean towels in the second drawer.
+    en: You’ll find clean towels in the second drawer.
     bg: Ще намерите чисти кърпи във второто чекмедже.
     de: Saubere Handtücher findet ihr in der zweiten Schublade.
     fr: Vous trouverez des serviettes propres dans le deuxième tiroir.
@@ -67,7 +67,7 @@ examples:
     de: Sag mir Bescheid, wenn du die Pässe findest.
     fr: Préviens-moi quand tu auras trouvé les passeports.
     it: Avvisami quando trovi i passaporti.
-    pt: Me avise quando você encontrar os passaportes.
+    pt: Avise-me quando você encontrar os passaportes.
     ru: Скажи мне, когда найдёшь паспорта.
 phrases:
   - es: encontrar trabajo

@@ -33,7 +33,7 @@ examples:
     ru: Вчера я встретил твою сестру на рынке.
   - form: future nosotros
     es: _Nos encontraremos_ en la puerta del teatro.
-    en: We'll meet at the theatre entrance.
+    en: We’ll meet at the theatre entrance.
     bg: Ще се срещнем пред входа на театъра.
     de: Wir treffen uns am Eingang des Theaters.
     fr: Nous nous retrouverons à l’entrée du théâtre.

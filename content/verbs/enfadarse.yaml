@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [pouting-face, anger-symbol]
 english: [get angry, gets angry, got angry, got angry, getting angry]
 meanings:
-  en: [to get angry, to fall out]
+  en: [to get angry, to fall out (with someone)]
   bg: [ядосвам се, сърдя се]
   de: [sich ärgern, böse werden]
   fr: [se fâcher]

@@ -6,7 +6,7 @@ english: [face, faces, faced, faced, facing]
 meanings:
   en: [to face, to confront]
   bg: [изправям се срещу, сблъсквам се]
-  de: [sich stellen, gegenüberstehen]
+  de: [sich stellen (einer Sache), gegenüberstehen]
   fr: [affronter, faire face]
   it: [affrontare, scontrarsi]
   pt: [enfrentar]

@@ -16,7 +16,7 @@ synonyms: [mentir, estafar, timar]
 examples:
   - form: present tu
     es: A mí no me _engañas_ con esa sonrisa.
-    en: You don't fool me with that smile.
+    en: You don’t fool me with that smile.
     bg: Мен не можеш да ме излъжеш с тази усмивка.
     de: Mich täuschst du mit diesem Lächeln nicht.
     fr: Tu ne me trompes pas avec ce sourire.
@@ -25,7 +25,7 @@ examples:
     ru: Меня ты этой улыбкой не обманешь.
   - form: preterite el
     es: El vendedor nos _engañó_ con el kilometraje del coche.
-    en: The salesman deceived us about the car's mileage.
+    en: The salesman deceived us about the car’s mileage.
     bg: Продавачът ни излъга за пробега на колата.
     de: Der Verkäufer hat uns beim Kilometerstand des Autos betrogen.
     fr: Le vendeur nous a trompés sur le kilométrage de la voiture.

@@ -6,7 +6,7 @@ english: [put on weight, puts on weight, put on weight, put on weight, putting o
 meanings:
   en: [to put on weight, to be fattening]
   bg: [напълнявам, дебелея]
-  de: [zunehmen, dick machen]
+  de: [zunehmen (an Gewicht), dick machen]
   fr: [grossir, faire grossir]
   it: [ingrassare, far ingrassare]
   pt: [engordar]

@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [pig, paw-prints]
 english: [dirty, dirties, dirtied, dirtied, dirtying]
 meanings:
-  en: [to dirty, to make a mess]
+  en: [to dirty, to soil]
   bg: [цапам, замърсявам]
   de: [schmutzig machen, verschmutzen]
   fr: [salir]

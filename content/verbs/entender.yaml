@@ -17,7 +17,7 @@ antonyms: [malinterpretar]
 examples:
   - form: present yo
     es: No _entiendo_ la letra del médico.
-    en: I can't read the doctor's handwriting.
+    en: I can’t read the doctor’s handwriting.
     bg: Не разбирам почерка на лекаря.
     de: Ich kann die Schrift des Arztes nicht lesen.
     fr: Je ne comprends pas l’écriture du médecin.
@@ -26,7 +26,7 @@ examples:
     ru: Я не понимаю почерк врача.
   - form: preterite el
     es: Nadie _entendió_ el chiste de Pablo.
-    en: Nobody got Pablo's joke.
+    en: Nobody got Pablo’s joke.
     bg: Никой не разбра вица на Пабло.
     de: Niemand hat Pablos Witz verstanden.
     fr: Personne n’a compris la blague de Pablo.
@@ -35,7 +35,7 @@ examples:
     ru: Никто не понял шутку Пабло.
   - form: imperfect nosotros
     es: Al principio no _entendíamos_ el acento andaluz.
-    en: At first we didn't understand the Andalusian accent.
+    en: At first we didn’t understand the Andalusian accent.
     bg: В началото не разбирахме андалуския акцент.
     de: Anfangs verstanden wir den andalusischen Akzent nicht.
     fr: Au début, nous ne comprenions pas l’accent andalou.
@@ -44,7 +44,7 @@ examples:
     ru: Поначалу мы не понимали андалузский акцент.
   - form: future tu
     es: Lo _entenderás_ cuando tengas hijos.
-    en: You'll understand when you have children.
+    en: You’ll understand when you have children.
     bg: Ще го разбереш, когато имаш деца.
     de: Du wirst es verstehen, wenn du Kinder hast.
     fr: Tu comprendras quand tu auras des enfants.
@@ -53,7 +53,7 @@ examples:
     ru: Ты поймёшь это, когда у тебя будут дети.
   - form: presentProgressive vosotros
     es: Creo que no me _estáis entendiendo_.
-    en: I don't think you're following me.
+    en: I don’t think you’re following me.
     bg: Мисля, че не ме разбирате.
     de: Ich glaube, ihr versteht mich gerade nicht.
     fr: Je crois que vous ne me comprenez pas.

@@ -34,7 +34,7 @@ examples:
     ru: Моя тётя пять сезонов тренировала юношескую команду.
   - form: presentProgressive yo
     es: _Estoy entrenando_ para mi primer maratón.
-    en: I'm training for my first marathon.
+    en: I’m training for my first marathon.
     bg: Тренирам за първия си маратон.
     de: Ich trainiere gerade für meinen ersten Marathon.
     fr: Je m’entraîne pour mon premier marathon.
@@ -43,7 +43,7 @@ examples:
     ru: Я тренируюсь перед своим первым марафоном.
 phrases:
   - es: entrenar la memoria
-    en: to train one's memory
+    en: to train one’s memory
     bg: тренирам паметта си
     de: das Gedächtnis trainieren
     fr: entraîner sa mémoire

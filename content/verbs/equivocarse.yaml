@@ -16,7 +16,7 @@ antonyms: [acertar]
 examples:
   - form: present tu
     es: _Te equivocas_, yo nunca dije eso.
-    en: You're wrong; I never said that.
+    en: You’re wrong; I never said that.
     bg: Грешиш, никога не съм казвал това.
     de: Du irrst dich, das habe ich nie gesagt.
     fr: Tu te trompes, je n’ai jamais dit ça.
@@ -34,7 +34,7 @@ examples:
     ru: Мы ошиблись съездом и оказались в Толедо.
   - form: presentPerfect yo
     es: Perdone, _me he equivocado_ de número.
-    en: Sorry, I've got the wrong number.
+    en: Sorry, I’ve got the wrong number.
     bg: Извинете, сбъркал съм номера.
     de: Entschuldigen Sie, ich habe mich verwählt.
     fr: Excusez-moi, je me suis trompé de numéro.
@@ -43,7 +43,7 @@ examples:
     ru: Извините, я ошибся номером.
 phrases:
   - es: si no me equivoco
-    en: if I'm not mistaken
+    en: if I’m not mistaken
     bg: ако не греша
     de: wenn ich mich nicht irre
     fr: si je ne me trompe pas

@@ -5,9 +5,9 @@ image: [person-running, broken-chain]
 english: [escape, escapes, escaped, escaped, escaping]
 meanings:
   en: [to escape, to get away]
-  bg: [бягам, измъквам се]
+  bg: [избягвам (отнякъде), измъквам се]
   de: [entkommen, fliehen]
-  fr: [échapper, s’échapper]
+  fr: [s’échapper, échapper à]
   it: [scappare, sfuggire]
   pt: [escapar, fugir]
   ru: [убегать, спасаться]
@@ -34,7 +34,7 @@ examples:
     ru: Двое заключённых сбежали через туннель.
   - form: future tu
     es: ¡Esta vez no _escaparás_ tan fácilmente!
-    en: You won't get away so easily this time!
+    en: You won’t get away so easily this time!
     bg: Този път няма да се измъкнеш толкова лесно!
     de: Diesmal wirst du nicht so leicht entkommen!
     fr: Cette fois, tu ne t’échapperas pas si facilement !

@@ -25,7 +25,7 @@ examples:
     ru: Для гаспачо я выбираю самые спелые помидоры.
   - form: preterite vosotros
     es: ¿Por qué _escogisteis_ Valencia para vivir?
-    en: Why did you two choose to live in Valencia?
+    en: Why did you all choose to live in Valencia?
     bg: Защо избрахте да живеете във Валенсия?
     de: Warum habt ihr Valencia als Wohnort gewählt?
     fr: Pourquoi avez-vous choisi de vivre à Valence ?

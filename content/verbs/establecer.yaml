@@ -35,7 +35,7 @@ examples:
     ru: Съехавшись, мы установили график уборки.
   - form: presentSubjunctive tu
     es: Es importante que _establezcas_ tus prioridades.
-    en: It's important that you set your priorities.
+    en: It’s important that you set your priorities.
     bg: Важно е да определиш приоритетите си.
     de: Es ist wichtig, dass du deine Prioritäten festlegst.
     fr: Il est important que tu établisses tes priorités.

@@ -24,7 +24,7 @@ synonyms: [encontrarse, hallarse]
 examples:
   - form: present el
     es: La farmacia _está_ al final de la calle.
-    en: The chemist's is at the end of the street.
+    en: The chemist’s is at the end of the street.
     bg: Аптеката е в края на улицата.
     de: Die Apotheke ist am Ende der Straße.
     fr: La pharmacie est au bout de la rue.
@@ -51,7 +51,7 @@ examples:
     ru: Где ты был, когда я тебе звонил?
   - form: future yo
     es: _Estaré_ en la oficina hasta las seis.
-    en: I'll be in the office until six.
+    en: I’ll be in the office until six.
     bg: Ще бъда в офиса до шест.
     de: Ich werde bis sechs im Büro sein.
     fr: Je serai au bureau jusqu’à six heures.
@@ -60,7 +60,7 @@ examples:
     ru: Я буду в офисе до шести.
   - form: presentSubjunctive vosotros
     es: Me alegro de que _estéis_ todos bien.
-    en: I'm glad you're all well.
+    en: I’m glad you’re all well.
     bg: Радвам се, че всички сте добре.
     de: Ich freue mich, dass es euch allen gut geht.
     fr: Je suis content que vous alliez tous bien.

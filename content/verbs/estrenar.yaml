@@ -17,7 +17,7 @@ meanings:
   fr: [étrenner, présenter en première]
   it: [usare per la prima volta, indossare per la prima volta, presentare in prima]
   pt: [estrear]
-  ru: [использовать впервые, надевать впервые, показывать премьеру]
+  ru: [использовать впервые, надевать впервые, показывать впервые]
 reflexive: estrenarse
 synonyms: [inaugurar]
 examples:

@@ -5,7 +5,7 @@ image: [woman-student, books]
 english: [study, studies, studied, studied, studying]
 meanings:
   en: [to study]
-  bg: [уча, изучавам, следвам]
+  bg: [уча, изучавам, следвам (в университет)]
   de: [lernen, studieren]
   fr: [étudier]
   it: [studiare]
@@ -33,7 +33,7 @@ examples:
     ru: Моя мама изучала медицину в Саламанке.
   - form: presentProgressive nosotros
     es: _Estamos estudiando_ para el examen del lunes.
-    en: We're studying for Monday's exam.
+    en: We’re studying for Monday’s exam.
     bg: Учим за изпита в понеделник.
     de: Wir lernen gerade für die Prüfung am Montag.
     fr: Nous sommes en train de réviser pour l’examen de lundi.

@@ -34,7 +34,7 @@ examples:
     ru: Женщина за рулём в последний момент избежала столкновения.
   - form: future vosotros
     es: Si salís temprano, _evitaréis_ los atascos.
-    en: If you leave early, you'll avoid the traffic jams.
+    en: If you leave early, you’ll avoid the traffic jams.
     bg: Ако тръгнете рано, ще избегнете задръстванията.
     de: Wenn ihr früh losfahrt, vermeidet ihr die Staus.
     fr: Si vous partez tôt, vous éviterez les bouchons.
@@ -43,7 +43,7 @@ examples:
     ru: Если выедете рано, вы избежите пробок.
 phrases:
   - es: no puedo evitarlo
-    en: I can't help it
+    en: I can’t help it
     bg: по-силно е от мен
     de: ich kann nicht anders
     fr: c’est plus fort que moi

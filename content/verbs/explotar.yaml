@@ -9,7 +9,7 @@ meanings:
   de: [explodieren, platzen, ausbeuten]
   fr: [exploser, éclater, exploiter]
   it: [esplodere, scoppiare, sfruttare]
-  pt: [explodir, estourar, explorar]
+  pt: [explodir, estourar, explorar (tirar proveito)]
   ru: [взрываться, лопаться, эксплуатировать]
 synonyms: [estallar, reventar]
 examples:
@@ -33,7 +33,7 @@ examples:
     ru: Шарик лопнул, и мы все испугались.
   - form: nearFuture yo
     es: Si como un bocado más, _voy a explotar_.
-    en: If I eat one more bite, I'm going to explode.
+    en: If I eat one more bite, I’m going to explode.
     bg: Ако изям още една хапка, ще се пръсна.
     de: Wenn ich noch einen Bissen esse, platze ich.
     fr: Si je mange une bouchée de plus, je vais exploser.

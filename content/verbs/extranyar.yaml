@@ -12,12 +12,12 @@ note:
   pt: Na Espanha, significa sobretudo “causar estranheza” e funciona como gustar (me extraña). O sentido de “sentir falta” é mais comum na América Latina; na Espanha prefere-se echar de menos.
   ru: В Испании обычно значит «удивлять» и употребляется как gustar (me extraña). Значение «скучать» чаще встречается в Латинской Америке, а в Испании предпочитают echar de menos.
 meanings:
-  en: [to surprise, to miss]
-  bg: [учудвам, липсва ми]
+  en: [to surprise, to miss (someone or something)]
+  bg: [учудвам, тъгувам за]
   de: [wundern, vermissen]
   fr: [étonner, regretter l’absence de]
-  it: [stupire, sentire la mancanza]
-  pt: [causar estranheza, sentir falta]
+  it: [stupire, sentire la mancanza di]
+  pt: [causar estranheza, sentir falta de]
   ru: [удивлять, скучать (по кому-либо)]
 reflexive: extrañarse
 synonyms: [sorprender, añorar]

@@ -4,13 +4,13 @@ publishedAt: 2026-12-14
 image: [baggage-claim, ticket]
 english: [check in, checks in, checked in, checked in, checking in]
 meanings:
-  en: [to check in (luggage), to invoice, to turn over]
+  en: [to check in (luggage), to invoice, to have a turnover of]
   bg: [чекирам (багаж), фактурирам, имам оборот]
   de: [aufgeben (Gepäck), in Rechnung stellen, umsetzen]
   fr: [enregistrer (des bagages), facturer, réaliser un chiffre d’affaires]
   it: [imbarcare (i bagagli), fatturare]
   pt: [despachar (bagagem), faturar]
-  ru: [сдавать в багаж, выставлять счёт, иметь оборот]
+  ru: [сдавать (в багаж), выставлять счёт, иметь оборот]
 examples:
   - form: present el
     es: La empresa _factura_ dos millones al año.
@@ -32,7 +32,7 @@ examples:
     ru: Я сдал чемодан в багаж и пошёл завтракать.
   - form: nearFuture vosotros
     es: ¿_Vais a facturar_ o solo lleváis mochilas?
-    en: Are you both going to check in bags or do you only have rucksacks?
+    en: Are you all going to check in bags or do you only have rucksacks?
     bg: Ще чекирате ли багаж, или носите само раници?
     de: Gebt ihr Gepäck auf, oder habt ihr nur Rucksäcke dabei?
     fr: Vous allez enregistrer des bagages ou vous n’avez que des sacs à dos ?

@@ -4,10 +4,10 @@ publishedAt: 2027-03-15
 image: [goal-net, cross-mark]
 english: [fail, fails, failed, failed, failing]
 meanings:
-  en: [to fail, to miss, to let down]
-  bg: [провалям се, пропускам, подвеждам]
+  en: [to fail, to miss (a target), to let down]
+  bg: [провалям се, не улучвам, подвеждам]
   de: [versagen, verfehlen, im Stich lassen]
-  fr: [rater, lâcher, faire faux bond]
+  fr: [rater, tomber en panne, faire faux bond]
   it: [fallire, sbagliare, deludere]
   pt: [falhar, errar, decepcionar]
   ru: [давать сбой, промахиваться, подводить]

@@ -3,7 +3,7 @@ rank: 265
 publishedAt: 2026-12-14
 image: [puzzle-piece, red-question-mark]
 english: [be missing, is missing, was missing, been missing, missing]
-kind: gustar
+englishByTense: { imperative: be absent, negativeImperative: be absent }
 note:
   en: The thing that is missing is the subject, and the person who lacks it is me, te, le and so on (me faltan dos euros). Faltar a means to be absent from something (faltar a clase).
   bg: Подлог е липсващото нещо, а човекът се означава с me, te, le и т.н. (me faltan dos euros). Faltar a означава „отсъствам от“ (faltar a clase).
@@ -19,7 +19,7 @@ meanings:
   fr: [manquer, être absent]
   it: [mancare]
   pt: [faltar]
-  ru: [не хватать, отсутствовать]
+  ru: [отсутствовать, не хватать]
 synonyms: [escasear, ausentarse]
 antonyms: [sobrar, asistir]
 examples:

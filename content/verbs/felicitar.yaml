@@ -41,7 +41,7 @@ examples:
     ru: Ты поздравил бабушку с днём рождения?
 phrases:
   - es: felicitar las fiestas
-    en: to send season's greetings
+    en: to send season’s greetings
     bg: честитя празниците
     de: frohe Feiertage wünschen
     fr: souhaiter de bonnes fêtes

@@ -9,7 +9,7 @@ meanings:
   de: [bemerken, achten auf]
   fr: [remarquer, faire attention]
   it: [notare, fare attenzione]
-  pt: [reparar, prestar atenção]
+  pt: [notar, reparar em, prestar atenção]
   ru: [замечать, обращать внимание]
 synonyms: [notar, observar, reparar]
 examples:
@@ -24,7 +24,7 @@ examples:
     ru: Моя начальница обращает внимание на каждую мелочь.
   - form: preterite yo
     es: No _me fijé_ en la matrícula del coche.
-    en: I didn't notice the car's number plate.
+    en: I didn’t notice the car’s number plate.
     bg: Не обърнах внимание на номера на колата.
     de: Ich habe nicht auf das Kennzeichen des Autos geachtet.
     fr: Je n’ai pas fait attention à la plaque de la voiture.
@@ -33,7 +33,7 @@ examples:
     ru: Я не обратил внимания на номер машины.
   - form: presentPerfect tu
     es: ¿_Te has fijado_ en el anillo de Carmen?
-    en: Have you noticed Carmen's ring?
+    en: Have you noticed Carmen’s ring?
     bg: Забеляза ли пръстена на Кармен?
     de: Hast du Carmens Ring bemerkt?
     fr: Tu as remarqué la bague de Carmen ?

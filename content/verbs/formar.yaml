@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [teacher, graduation-cap]
 english: [form, forms, formed, formed, forming]
 meanings:
-  en: [to form, to train]
+  en: [to form, to train (staff)]
   bg: [образувам, съставям, обучавам]
   de: [bilden, ausbilden]
   fr: [former]

@@ -34,7 +34,7 @@ examples:
     ru: Я сфотографировал повреждения машины для страховой.
   - form: nearFuture nosotros
     es: Esta noche _vamos a fotografiar_ el eclipse.
-    en: Tonight we're going to photograph the eclipse.
+    en: Tonight we’re going to photograph the eclipse.
     bg: Тази нощ ще снимаме затъмнението.
     de: Heute Nacht werden wir die Mondfinsternis fotografieren.
     fr: Cette nuit, nous allons photographier l’éclipse.

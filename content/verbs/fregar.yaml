@@ -6,8 +6,8 @@ english: [wash up, washes up, washed up, washed up, washing up]
 meanings:
   en: [to wash up, to mop, to scrub]
   bg: [мия (съдове или под), търкам]
-  de: [spülen, wischen, schrubben]
-  fr: [faire la vaisselle, laver, récurer]
+  de: [spülen (Geschirr), wischen, schrubben]
+  fr: [laver (la vaisselle ou le sol), récurer]
   it: [lavare (piatti o pavimenti), strofinare]
   pt: [lavar (louça ou chão), esfregar]
   ru: [мыть (посуду или пол), оттирать]
@@ -16,7 +16,7 @@ antonyms: [ensuciar]
 examples:
   - form: present yo
     es: Tú cocinas y yo _friego_, ¿vale?
-    en: You cook and I'll wash up, OK?
+    en: You cook and I’ll wash up, OK?
     bg: Ти готвиш, а аз мия чиниите, става ли?
     de: Du kochst und ich spüle, okay?
     fr: Tu cuisines et je fais la vaisselle, d’accord ?
@@ -25,7 +25,7 @@ examples:
     ru: Ты готовишь, а я мою посуду, ладно?
   - form: preterite tu
     es: ¿Por qué no _fregaste_ la sartén anoche?
-    en: Why didn't you wash the frying pan last night?
+    en: Why didn’t you wash the frying pan last night?
     bg: Защо не изми тигана снощи?
     de: Warum hast du gestern Abend die Pfanne nicht gespült?
     fr: Pourquoi tu n’as pas lavé la poêle hier soir ?
@@ -34,7 +34,7 @@ examples:
     ru: Почему ты не помыл сковородку вчера вечером?
   - form: presentProgressive el
     es: No entres, que papá _está fregando_ el suelo.
-    en: Don't go in, Dad is mopping the floor.
+    en: Don’t go in, Dad is mopping the floor.
     bg: Не влизай, татко мие пода.
     de: Geh nicht rein, Papa wischt gerade den Boden.
     fr: N’entre pas, papa est en train de laver le sol.

@@ -5,7 +5,7 @@ image: [automobile mirrored, stop-sign]
 english: [brake, brakes, braked, braked, braking]
 meanings:
   en: [to brake, to slow down, to curb]
-  bg: [натискам спирачка, спирам, забавям]
+  bg: [спирам (със спирачка), забавям, възпирам]
   de: [bremsen, eindämmen]
   fr: [freiner]
   it: [frenare]
@@ -16,7 +16,7 @@ antonyms: [acelerar]
 examples:
   - form: present el
     es: Esta bicicleta _frena_ mal cuando llueve.
-    en: This bike doesn't brake well when it rains.
+    en: This bike doesn’t brake well when it rains.
     bg: Това колело спира лошо, когато вали.
     de: Dieses Fahrrad bremst schlecht, wenn es regnet.
     fr: Ce vélo freine mal quand il pleut.

@@ -4,13 +4,13 @@ publishedAt: 2026-12-14
 image: [gear, thumbs-up]
 english: [function, functions, functioned, functioned, functioning]
 meanings:
-  en: [to work, to function]
-  bg: [работя, функционирам]
+  en: [to work (of a machine or a plan), to function]
+  bg: [функционирам, работя (за уред)]
   de: [funktionieren]
   fr: [fonctionner, marcher]
   it: [funzionare]
   pt: [funcionar]
-  ru: [работать, функционировать]
+  ru: [функционировать, работать (о механизме)]
 synonyms: [marchar]
 antonyms: [fallar]
 examples:

@@ -44,7 +44,7 @@ examples:
     ru: На первой работе я зарабатывал очень мало.
   - form: future vosotros
     es: Si jugáis así, _ganaréis_ la liga.
-    en: If you play like that, you'll win the league.
+    en: If you play like that, you’ll win the league.
     bg: Ако играете така, ще спечелите първенството.
     de: Wenn ihr so spielt, werdet ihr die Meisterschaft gewinnen.
     fr: Si vous jouez comme ça, vous gagnerez le championnat.
@@ -62,7 +62,7 @@ examples:
     ru: Электромобили набирают популярность.
   - form: presentSubjunctive nosotros
     es: No creo que _ganemos_ sin nuestro portero.
-    en: I don't think we'll win without our goalkeeper.
+    en: I don’t think we’ll win without our goalkeeper.
     bg: Не вярвам да спечелим без вратаря си.
     de: Ich glaube nicht, dass wir ohne unseren Torwart gewinnen.
     fr: Je ne pense pas que nous gagnions sans notre gardien.

@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [money-with-wings, shopping-bags]
 english: [spend, spends, spent, spent, spending]
 meanings:
-  en: [to spend, to use up]
+  en: [to spend (money), to use up]
   bg: [харча, изразходвам]
   de: [ausgeben, verbrauchen]
   fr: [dépenser, consommer]

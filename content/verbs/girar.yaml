@@ -6,7 +6,7 @@ english: [turn, turns, turned, turned, turning]
 meanings:
   en: [to turn, to spin]
   bg: [завивам, въртя се, завъртам]
-  de: [abbiegen, sich drehen, drehen]
+  de: [sich drehen, drehen, abbiegen]
   fr: [tourner]
   it: [girare]
   pt: [virar, girar]

@@ -6,11 +6,11 @@ english: [record, records, recorded, recorded, recording]
 meanings:
   en: [to record, to engrave]
   bg: [записвам, гравирам]
-  de: [aufnehmen, gravieren]
+  de: [aufnehmen (Ton oder Bild), gravieren]
   fr: [enregistrer, graver]
   it: [registrare, incidere]
   pt: [gravar]
-  ru: [записывать, снимать на видео, гравировать]
+  ru: [записывать (звук или видео), гравировать]
 reflexive: grabarse
 synonyms: [filmar, registrar]
 antonyms: [borrar]

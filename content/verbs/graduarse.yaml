@@ -5,7 +5,7 @@ image: [graduation-cap, scroll]
 english: [graduate, graduates, graduated, graduated, graduating]
 meanings:
   en: [to graduate]
-  bg: [дипломирам се, завършвам]
+  bg: [дипломирам се, завършвам (образование)]
   de: [seinen Abschluss machen]
   fr: [obtenir son diplôme]
   it: [laurearsi, diplomarsi]

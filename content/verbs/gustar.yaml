@@ -13,12 +13,12 @@ note:
   pt: Como em “agradar”, o sujeito é aquilo de que se gosta (me gusta el mar, me gustan los gatos). Quem gosta é indicado por me, te, le, nos, os ou les.
   ru: Как и у глагола «нравиться», подлежащее — то, что нравится (me gusta el mar, me gustan los gatos). Кому нравится, показывают me, te, le, nos, os или les.
 meanings:
-  en: [to like, to please]
+  en: [to please, to like (me gusta)]
   bg: [харесвам се, нравя се]
-  de: [gefallen, schmecken, mögen]
-  fr: [plaire, aimer]
+  de: [gefallen, schmecken, mögen (me gusta)]
+  fr: [plaire, aimer (me gusta)]
   it: [piacere]
-  pt: [gostar, agradar]
+  pt: [agradar, gostar de (me gusta)]
   ru: [нравиться]
 synonyms: [agradar, encantar]
 antonyms: [disgustar, desagradar]

@@ -13,13 +13,13 @@ note:
   pt: Haber é o auxiliar dos tempos compostos (he comido). Sozinho, significa “haver” ou “existir” e fica na terceira pessoa do singular (hay, había, hubo).
   ru: Haber — вспомогательный глагол в сложных временах (he comido). Сам по себе он значит «есть, имеется» и стоит в третьем лице единственного числа (hay, había, hubo).
 meanings:
-  en: [to have (auxiliary), there to be]
-  bg: [съм (спомагателен), има]
+  en: [to have (auxiliary), to exist (there is or there are)]
+  bg: [съм (спомагателен глагол), има]
   de: [haben (Hilfsverb), vorhanden sein]
   fr: [avoir (auxiliaire), y avoir]
   it: [avere (ausiliare), esserci]
-  pt: [haver, ter (auxiliar)]
-  ru: [иметься, быть (вспомогательный)]
+  pt: [ter (auxiliar), haver]
+  ru: [быть (вспомогательный глагол), иметься]
 synonyms: [existir]
 examples:
   - form: present el

@@ -43,7 +43,7 @@ examples:
     ru: Мои родители говорили между собой по-галисийски.
   - form: future nosotros
     es: Ya _hablaremos_ del precio más adelante.
-    en: We'll talk about the price later on.
+    en: We’ll talk about the price later on.
     bg: За цената ще говорим по-нататък.
     de: Über den Preis werden wir später sprechen.
     fr: Nous parlerons du prix plus tard.

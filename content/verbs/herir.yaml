@@ -10,7 +10,7 @@ meanings:
   fr: [blesser]
   it: [ferire]
   pt: [ferir, magoar]
-  ru: [ранить, задевать]
+  ru: [ранить, задевать (чувства)]
 reflexive: herirse
 synonyms: [lastimar, lesionar, ofender]
 antonyms: [curar]

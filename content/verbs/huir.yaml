@@ -5,7 +5,7 @@ image: [person-running, t-rex]
 english: [flee, flees, fled, fled, fleeing]
 meanings:
   en: [to flee, to run away]
-  bg: [бягам, избягвам]
+  bg: [бягам (от опасност), спасявам се с бягство]
   de: [fliehen, flüchten]
   fr: [fuir, s’enfuir]
   it: [fuggire, scappare]

@@ -16,7 +16,7 @@ synonyms: [suponer, figurarse]
 examples:
   - form: present tu
     es: ¿Cómo _imaginas_ tu vida dentro de diez años?
-    en: How do you imagine your life in ten years' time?
+    en: How do you imagine your life in ten years’ time?
     bg: Как си представяш живота си след десет години?
     de: Wie stellst du dir dein Leben in zehn Jahren vor?
     fr: Comment imagines-tu ta vie dans dix ans ?
@@ -25,7 +25,7 @@ examples:
     ru: Какой ты представляешь свою жизнь через десять лет?
   - form: preterite yo
     es: Nunca _imaginé_ que acabaría viviendo aquí.
-    en: I never imagined I'd end up living here.
+    en: I never imagined I’d end up living here.
     bg: Никога не съм си представял, че ще заживея тук.
     de: Ich hätte nie gedacht, dass ich einmal hier leben würde.
     fr: Je n’ai jamais imaginé que je finirais par vivre ici.

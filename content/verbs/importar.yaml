@@ -14,8 +14,8 @@ note:
   pt: Como em gustar, o sujeito é aquilo que importa (me importa tu opinión), e ¿te importa…? significa “você se importa…?”. No sentido de “importar mercadorias”, é um verbo comum.
   ru: Как и у gustar, подлежащее — то, что важно (me importa tu opinión), а ¿te importa…? значит «ты не против…?». В значении «импортировать» это обычный глагол.
 meanings:
-  en: [to matter, to mind, to import]
-  bg: [имам значение, преча, внасям]
+  en: [to matter, to mind (me importa), to import]
+  bg: [имам значение, преча, внасям (стоки)]
   de: [wichtig sein, etwas ausmachen, importieren]
   fr: [importer, compter, déranger]
   it: [importare, dispiacere]

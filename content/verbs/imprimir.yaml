@@ -32,7 +32,7 @@ examples:
     ru: Я распечатал билеты на всякий случай.
   - form: negativeImperative vosotros
     es: _No imprimáis_ el informe, que tiene erratas.
-    en: Don't print the report, it has typos in it.
+    en: Don’t print the report, it has typos in it.
     bg: Не разпечатвайте доклада, има печатни грешки.
     de: Druckt den Bericht nicht aus, er enthält Tippfehler.
     fr: N’imprimez pas le rapport, il y a des coquilles.

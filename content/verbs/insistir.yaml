@@ -6,7 +6,7 @@ english: [insist, insists, insisted, insisted, insisting]
 meanings:
   en: [to insist]
   bg: [настоявам]
-  de: [bestehen auf, beharren]
+  de: [beharren, bestehen auf]
   fr: [insister]
   it: [insistere]
   pt: [insistir]

@@ -16,7 +16,7 @@ antonyms: [continuar, reanudar]
 examples:
   - form: present tu
     es: Siempre me _interrumpes_ cuando estoy hablando.
-    en: You always interrupt me when I'm talking.
+    en: You always interrupt me when I’m talking.
     bg: Винаги ме прекъсваш, когато говоря.
     de: Du unterbrichst mich immer, wenn ich rede.
     fr: Tu m’interromps toujours quand je parle.

@@ -4,11 +4,11 @@ publishedAt: 2026-12-14
 image: [incoming-envelope, party-popper]
 english: [invite, invites, invited, invited, inviting]
 meanings:
-  en: [to invite, to treat]
+  en: [to invite, to treat (pay for someone)]
   bg: [каня, черпя]
   de: [einladen]
   fr: [inviter]
-  it: [invitare, offrire]
+  it: [invitare, offrire (da bere o da mangiare)]
   pt: [convidar, pagar (para alguém)]
   ru: [приглашать, угощать]
 synonyms: [convidar]

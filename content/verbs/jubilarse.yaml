@@ -33,7 +33,7 @@ examples:
     ru: Мои свёкор и свекровь вышли на пенсию в один год.
   - form: presentSubjunctive yo
     es: Cuando _me jubile_, viviré en el campo.
-    en: When I retire, I'll live in the country.
+    en: When I retire, I’ll live in the country.
     bg: Когато се пенсионирам, ще живея на село.
     de: Wenn ich in Rente gehe, werde ich auf dem Land leben.
     fr: Quand je prendrai ma retraite, je vivrai à la campagne.

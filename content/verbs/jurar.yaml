@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [raised-hand, scroll]
 english: [swear, swears, swore, sworn, swearing]
 meanings:
-  en: [to swear, to vow]
+  en: [to swear (an oath), to vow]
   bg: [кълна се, заклевам се]
   de: [schwören]
   fr: [jurer]

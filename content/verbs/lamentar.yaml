@@ -8,7 +8,7 @@ meanings:
   bg: [съжалявам]
   de: [bedauern, bereuen]
   fr: [regretter, déplorer]
-  it: [dispiacersi, rammaricarsi, rimpiangere]
+  it: [rammaricarsi, dispiacersi, rimpiangere]
   pt: [lamentar]
   ru: [сожалеть, жалеть]
 reflexive: lamentarse

@@ -6,7 +6,7 @@ english: [throw, throws, threw, thrown, throwing]
 meanings:
   en: [to throw, to launch]
   bg: [хвърлям, изстрелвам, пускам на пазара]
-  de: [werfen, starten, auf den Markt bringen]
+  de: [werfen, abschießen (Rakete), auf den Markt bringen]
   fr: [lancer]
   it: [lanciare]
   pt: [lançar, arremessar]

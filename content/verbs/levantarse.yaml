@@ -43,7 +43,7 @@ examples:
     ru: Пекарь вставал ещё затемно.
   - form: future nosotros
     es: _Nos levantaremos_ temprano para ver el amanecer.
-    en: We'll get up early to see the sunrise.
+    en: We’ll get up early to see the sunrise.
     bg: Ще станем рано, за да видим изгрева.
     de: Wir werden früh aufstehen, um den Sonnenaufgang zu sehen.
     fr: Nous nous lèverons tôt pour voir le lever du soleil.
@@ -52,7 +52,7 @@ examples:
     ru: Мы встанем рано, чтобы увидеть рассвет.
   - form: presentProgressive tu
     es: Últimamente _te estás levantando_ muy tarde.
-    en: You've been getting up very late recently.
+    en: You’ve been getting up very late recently.
     bg: Напоследък ставаш много късно.
     de: In letzter Zeit stehst du sehr spät auf.
     fr: Ces derniers temps, tu te lèves très tard.
@@ -61,7 +61,7 @@ examples:
     ru: В последнее время ты очень поздно встаёшь.
   - form: presentSubjunctive vosotros
     es: No hace falta que _os levantéis_, ya abro yo.
-    en: There's no need for you to get up; I'll get the door.
+    en: There’s no need for you to get up; I’ll get the door.
     bg: Няма нужда да ставате, аз ще отворя.
     de: Ihr braucht nicht aufzustehen, ich mache schon auf.
     fr: Pas besoin de vous lever, je vais ouvrir.

@@ -4,12 +4,12 @@ publishedAt: 2026-12-14
 image: [telephone-receiver, speech-balloon]
 english: [call, calls, called, called, calling]
 meanings:
-  en: [to call, to ring, to knock]
+  en: [to call, to ring, to knock (at the door)]
   bg: [викам, обаждам се, наричам]
   de: [rufen, anrufen, nennen]
-  fr: [appeler, téléphoner, frapper à la porte]
+  fr: [appeler, téléphoner, frapper (à la porte)]
   it: [chiamare, telefonare, bussare]
-  pt: [chamar, ligar, bater à porta]
+  pt: [chamar, ligar (por telefone), bater (à porta)]
   ru: [звать, звонить, называть]
 reflexive: llamarse
 synonyms: [telefonear, nombrar]

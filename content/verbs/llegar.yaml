@@ -66,7 +66,7 @@ examples:
     de: Sagt mir Bescheid, wenn ihr im Hotel ankommt.
     fr: Prévenez-moi quand vous arriverez à l’hôtel.
     it: Avvisatemi quando arrivate in albergo.
-    pt: Me avisem quando chegarem ao hotel.
+    pt: Avisem-me quando chegarem ao hotel.
     ru: Сообщите мне, когда доберётесь до гостиницы.
 phrases:
   - es: llegar a tiempo

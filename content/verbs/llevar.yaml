@@ -9,8 +9,8 @@ meanings:
   de: [tragen, bringen, mitnehmen]
   fr: [porter, emmener, emporter]
   it: [portare, indossare]
-  pt: [levar, carregar, usar]
-  ru: [нести, везти, носить]
+  pt: [levar, carregar, usar (roupa)]
+  ru: [нести, везти, носить (одежду)]
 reflexive: llevarse
 synonyms: [transportar]
 antonyms: [traer]

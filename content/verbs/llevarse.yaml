@@ -4,12 +4,12 @@ publishedAt: 2026-12-14
 image: [person-walking mirrored, takeout-box]
 english: [take away, takes away, took away, taken away, taking away]
 meanings:
-  en: [to take away, to get on with]
-  bg: [вземам със себе си, отнасям, разбирам се]
-  de: [mitnehmen, sich verstehen]
-  fr: [emporter, s’entendre]
+  en: [to take away, to get on (with someone)]
+  bg: [вземам със себе си, отнасям, разбирам се (с някого)]
+  de: [mitnehmen, sich verstehen (mit jemandem)]
+  fr: [emporter, s’entendre (avec quelqu’un)]
   it: [portare via, andare d’accordo]
-  pt: [levar embora, dar-se bem]
+  pt: [levar embora, dar-se (bem ou mal)]
   ru: [уносить, забирать, ладить]
 antonyms: [traer, dejar]
 examples:

@@ -34,7 +34,7 @@ examples:
     ru: Даже мой отец плакал в финале.
   - form: negativeImperative tu
     es: _No llores_, solo es un rasguño.
-    en: Don't cry, it's only a scratch.
+    en: Don’t cry, it’s only a scratch.
     bg: Не плачи, това е само драскотина.
     de: Wein nicht, es ist nur ein Kratzer.
     fr: Ne pleure pas, ce n’est qu’une égratignure.
@@ -43,7 +43,7 @@ examples:
     ru: Не плачь, это всего лишь царапина.
 phrases:
   - es: llorar a lágrima viva
-    en: to cry one's eyes out
+    en: to cry one’s eyes out
     bg: плача с горчиви сълзи
     de: bitterlich weinen
     fr: pleurer à chaudes larmes

@@ -6,7 +6,7 @@ english: [rain, rains, rained, rained, raining]
 kind: impersonal
 meanings:
   en: [to rain]
-  bg: [вали дъжд]
+  bg: [вали (за дъжд)]
   de: [regnen]
   fr: [pleuvoir]
   it: [piovere]
@@ -35,7 +35,7 @@ examples:
     ru: Шёл такой сильный дождь, что матч отменили.
   - form: nearFuture el
     es: Recoge la ropa, que _va a llover_.
-    en: Bring the washing in, it's going to rain.
+    en: Bring the washing in, it’s going to rain.
     bg: Прибери прането, че ще вали.
     de: Hol die Wäsche rein, es regnet gleich.
     fr: Rentre le linge, il va pleuvoir.

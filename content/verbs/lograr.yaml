@@ -10,7 +10,7 @@ meanings:
   fr: [réussir, parvenir à, obtenir]
   it: [riuscire, ottenere]
   pt: [conseguir, alcançar]
-  ru: [добиваться, достигать, удаваться]
+  ru: [добиваться, достигать]
 synonyms: [conseguir, alcanzar]
 antonyms: [fracasar]
 examples:
@@ -61,7 +61,7 @@ examples:
     ru: Понемногу нам удаётся сокращать расходы.
   - form: presentSubjunctive vosotros
     es: Ojalá _logréis_ vender el piso pronto.
-    en: I hope you both manage to sell the flat soon.
+    en: I hope you manage to sell the flat soon.
     bg: Дано успеете скоро да продадете апартамента.
     de: Hoffentlich schafft ihr es, die Wohnung bald zu verkaufen.
     fr: J’espère que vous réussirez à vendre l’appartement bientôt.

@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [outbox-tray, love-letter]
 english: [send, sends, sent, sent, sending]
 meanings:
-  en: [to send, to order, to be in charge]
+  en: [to send, to order (someone to do something), to be in charge]
   bg: [изпращам, нареждам, командвам]
   de: [schicken, befehlen, das Sagen haben]
   fr: [envoyer, ordonner, commander]

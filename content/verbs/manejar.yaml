@@ -6,11 +6,11 @@ english: [handle, handles, handled, handled, handling]
 meanings:
   en: [to handle, to operate, to drive (Latin America)]
   bg: [боравя, управлявам, шофирам (Латинска Америка)]
-  de: [handhaben, bedienen, fahren (Lateinamerika)]
+  de: [handhaben, bedienen (Gerät), fahren (Lateinamerika)]
   fr: [manier, gérer, conduire (Amérique latine)]
   it: [maneggiare, gestire, guidare (America Latina)]
   pt: [manejar, lidar com, dirigir (América Latina)]
-  ru: [обращаться, управлять, водить (Латинская Америка)]
+  ru: [управлять, обращаться (с инструментом), водить (Латинская Америка)]
 reflexive: manejarse
 synonyms: [utilizar, manipular, gestionar]
 examples:
@@ -34,7 +34,7 @@ examples:
     ru: Ты очень спокойно справился с ситуацией.
   - form: presentPerfect yo
     es: Nunca _he manejado_ una grúa tan grande.
-    en: I've never operated such a big crane.
+    en: I’ve never operated such a big crane.
     bg: Никога не съм управлявал толкова голям кран.
     de: Ich habe noch nie einen so großen Kran bedient.
     fr: Je n’ai jamais manœuvré une grue aussi grande.

@@ -4,9 +4,9 @@ publishedAt: 2026-12-14
 image: [person-in-lotus-position, balance-scale]
 english: [keep, keeps, kept, kept, keeping]
 meanings:
-  en: [to keep, to maintain, to support]
-  bg: [поддържам, запазвам, издържам]
-  de: [halten, aufrechterhalten, unterhalten]
+  en: [to keep, to maintain, to support (financially)]
+  bg: [поддържам, запазвам, издържам (семейство)]
+  de: [aufrechterhalten, halten, unterhalten (Familie)]
   fr: [maintenir, garder, entretenir]
   it: [mantenere]
   pt: [manter, sustentar]

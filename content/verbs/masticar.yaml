@@ -33,7 +33,7 @@ examples:
     ru: Я разгрыз леденец и сломал зуб.
   - form: negativeImperative tu
     es: _No mastiques_ con la boca abierta.
-    en: Don't chew with your mouth open.
+    en: Don’t chew with your mouth open.
     bg: Не дъвчи с отворена уста.
     de: Kau nicht mit offenem Mund.
     fr: Ne mâche pas la bouche ouverte.

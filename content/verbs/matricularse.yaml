@@ -5,12 +5,12 @@ image: [school, memo]
 english: [enrol, enrols, enrolled, enrolled, enrolling]
 meanings:
   en: [to enrol, to register]
-  bg: [записвам се]
+  bg: [записвам се (за обучение)]
   de: [sich einschreiben, sich anmelden]
   fr: [s’inscrire]
   it: [iscriversi, immatricolarsi]
   pt: [matricular-se]
-  ru: [записываться, поступать]
+  ru: [записываться (на курс), поступать (в учебное заведение)]
 synonyms: [inscribirse, apuntarse]
 examples:
   - form: present ellos

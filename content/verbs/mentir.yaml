@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [lying-face, crossed-fingers]
 english: [lie, lies, lied, lied, lying]
 meanings:
-  en: [to lie, to tell lies]
+  en: [to lie (tell lies)]
   bg: [лъжа]
   de: [lügen]
   fr: [mentir]

@@ -6,7 +6,7 @@ english: [deserve, deserves, deserved, deserved, deserving]
 meanings:
   en: [to deserve, to be worth]
   bg: [заслужавам]
-  de: [verdienen, wert sein]
+  de: [verdienen (Lob oder Strafe), wert sein]
   fr: [mériter]
   it: [meritare]
   pt: [merecer]

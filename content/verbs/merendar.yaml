@@ -7,7 +7,7 @@ meanings:
   en: [to have an afternoon snack]
   bg: [хапвам следобедна закуска]
   de: [nachmittags etwas essen, vespern]
-  fr: [goûter, prendre le goûter]
+  fr: [prendre le goûter, goûter]
   it: [fare merenda]
   pt: [lanchar]
   ru: [полдничать]

@@ -5,7 +5,7 @@ image: [water-pistol mirrored, sweat-droplets]
 english: [wet, wets, wetted, wetted, wetting]
 meanings:
   en: [to wet, to dip]
-  bg: [мокря, топя]
+  bg: [мокря, потапям]
   de: [nass machen, eintunken]
   fr: [mouiller, tremper]
   it: [bagnare, inzuppare]

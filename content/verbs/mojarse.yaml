@@ -34,7 +34,7 @@ examples:
     ru: Я промочил носки, наступив в лужу.
   - form: presentSubjunctive vosotros
     es: Coged el paraguas para que no _os mojéis_.
-    en: Take the umbrella so you don't get wet.
+    en: Take the umbrella so you don’t get wet.
     bg: Вземете чадъра, за да не се намокрите.
     de: Nehmt den Schirm mit, damit ihr nicht nass werdet.
     fr: Prenez le parapluie pour ne pas vous mouiller.

@@ -35,7 +35,7 @@ examples:
     ru: Меня сильно задели его замечания.
   - form: negativeImperative vosotros
     es: _No molestéis_ al abuelo, que está durmiendo.
-    en: Don’t disturb Grandad, you two, he’s sleeping.
+    en: Don’t disturb Grandad, any of you, he’s sleeping.
     bg: Не безпокойте дядо, спи.
     de: Stört Opa nicht, er schläft.
     fr: Ne dérangez pas papi, il dort.

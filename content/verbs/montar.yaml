@@ -4,12 +4,12 @@ publishedAt: 2027-02-22
 image: [horse-racing, bicycle]
 english: [ride, rides, rode, ridden, riding]
 meanings:
-  en: [to ride, to assemble, to set up]
+  en: [to ride, to assemble, to set up (a business)]
   bg: [яздя, сглобявам, организирам]
   de: [reiten, aufbauen, gründen]
   fr: [monter, assembler]
   it: [montare, cavalcare, mettere su]
-  pt: [montar, andar de]
+  pt: [montar, andar (a cavalo ou de bicicleta)]
   ru: [ездить верхом, собирать, устраивать]
 reflexive: montarse
 synonyms: [cabalgar, armar]

@@ -16,7 +16,7 @@ synonyms: [mordisquear]
 examples:
   - form: present el
     es: Puedes acariciarlo, este perro no _muerde_.
-    en: You can stroke him; this dog doesn't bite.
+    en: You can stroke him; this dog doesn’t bite.
     bg: Можеш да го погалиш, това куче не хапе.
     de: Du kannst ihn streicheln, dieser Hund beißt nicht.
     fr: Tu peux le caresser, ce chien ne mord pas.
@@ -43,7 +43,7 @@ examples:
     ru: Щенки погрызли все мои тапочки.
 phrases:
   - es: morderse la lengua
-    en: to bite one's tongue
+    en: to bite one’s tongue
     bg: прехапвам си езика
     de: sich auf die Zunge beißen
     fr: se mordre la langue

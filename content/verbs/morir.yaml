@@ -44,7 +44,7 @@ examples:
     ru: В той видеоигре я всегда погибал на первом уровне.
   - form: future nosotros
     es: Todos _moriremos_ algún día, así que disfruta.
-    en: We'll all die one day, so enjoy yourself.
+    en: We’ll all die one day, so enjoy yourself.
     bg: Всички ще умрем някой ден, така че се радвай на живота.
     de: Wir werden alle einmal sterben, also genieß das Leben.
     fr: Nous mourrons tous un jour, alors profite de la vie.
@@ -62,7 +62,7 @@ examples:
     ru: Тысячи рыб гибнут из-за загрязнения.
   - form: presentSubjunctive ellos
     es: No dejaremos que _mueran_ nuestras tradiciones.
-    en: We won't let our traditions die.
+    en: We won’t let our traditions die.
     bg: Няма да позволим традициите ни да умрат.
     de: Wir werden unsere Traditionen nicht sterben lassen.
     fr: Nous ne laisserons pas mourir nos traditions.

@@ -6,7 +6,7 @@ english: [move house, moves house, moved house, moved house, moving house]
 meanings:
   en: [to move house]
   bg: [местя се, премествам се]
-  de: [umziehen]
+  de: [umziehen (in eine andere Wohnung)]
   fr: [déménager]
   it: [traslocare, trasferirsi]
   pt: [mudar-se]
@@ -15,7 +15,7 @@ synonyms: [trasladarse]
 examples:
   - form: present vosotros
     es: ¿Cuándo _os mudáis_ al piso nuevo?
-    en: When are you both moving to the new flat?
+    en: When are you all moving to the new flat?
     bg: Кога се местите в новия апартамент?
     de: Wann zieht ihr in die neue Wohnung?
     fr: Quand emménagez-vous dans le nouvel appartement ?

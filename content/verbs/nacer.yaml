@@ -34,7 +34,7 @@ examples:
     ru: Я родился в Севилье, но живу в Бильбао.
   - form: pluperfect tu
     es: Cuando compramos esta casa, tú aún no _habías nacido_.
-    en: When we bought this house, you hadn't been born yet.
+    en: When we bought this house, you hadn’t been born yet.
     bg: Когато купихме тази къща, ти още не се беше родил.
     de: Als wir dieses Haus kauften, warst du noch nicht geboren.
     fr: Quand nous avons acheté cette maison, tu n’étais pas encore né.

@@ -4,13 +4,13 @@ publishedAt: 2026-12-14
 image: [sailboat, compass]
 english: [sail, sails, sailed, sailed, sailing]
 meanings:
-  en: [to sail, to browse]
-  bg: [плавам, сърфирам]
-  de: [segeln, surfen]
+  en: [to sail, to browse (the internet)]
+  bg: [плавам, сърфирам (в интернет)]
+  de: [segeln, surfen (im Internet)]
   fr: [naviguer]
   it: [navigare]
   pt: [navegar, velejar]
-  ru: [плавать (на судне), сидеть в интернете]
+  ru: [плавать (на судне), путешествовать (по интернету)]
 examples:
   - form: present el
     es: El velero _navega_ despacio hacia Menorca.

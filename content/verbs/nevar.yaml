@@ -6,7 +6,7 @@ english: [snow, snows, snowed, snowed, snowing]
 kind: impersonal
 meanings:
   en: [to snow]
-  bg: [вали сняг]
+  bg: [вали (за сняг)]
   de: [schneien]
   fr: [neiger]
   it: [nevicare]

@@ -5,7 +5,7 @@ image: [saluting-face, dog]
 english: [obey, obeys, obeyed, obeyed, obeying]
 meanings:
   en: [to obey]
-  bg: [подчинявам се, слушам]
+  bg: [подчинявам се, слушам (някого)]
   de: [gehorchen, befolgen]
   fr: [obéir]
   it: [obbedire]

@@ -17,7 +17,7 @@ antonyms: [mostrar, revelar]
 examples:
   - form: present tu
     es: Sé que me _ocultas_ algo.
-    en: I know you're hiding something from me.
+    en: I know you’re hiding something from me.
     bg: Знам, че криеш нещо от мен.
     de: Ich weiß, dass du mir etwas verheimlichst.
     fr: Je sais que tu me caches quelque chose.

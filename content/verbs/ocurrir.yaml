@@ -8,7 +8,7 @@ meanings:
   en: [to happen, to occur]
   bg: [случва се, става]
   de: [geschehen, passieren]
-  fr: [arriver, se passer]
+  fr: [se passer, arriver]
   it: [succedere, accadere]
   pt: [acontecer, ocorrer]
   ru: [происходить, случаться]

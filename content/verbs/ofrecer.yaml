@@ -16,7 +16,7 @@ synonyms: [brindar, proponer]
 examples:
   - form: present yo
     es: Te _ofrezco_ cien euros por la bici.
-    en: I'll offer you a hundred euros for the bike.
+    en: I’ll offer you a hundred euros for the bike.
     bg: Предлагам ти сто евро за колелото.
     de: Ich biete dir hundert Euro für das Rad.
     fr: Je t’offre cent euros pour le vélo.
@@ -43,7 +43,7 @@ examples:
     ru: Соседка всегда угощала нас домашним печеньем.
   - form: future nosotros
     es: En verano _ofreceremos_ cursos de vela para niños.
-    en: In summer we'll offer sailing courses for children.
+    en: In summer we’ll offer sailing courses for children.
     bg: През лятото ще предлагаме курсове по ветроходство за деца.
     de: Im Sommer werden wir Segelkurse für Kinder anbieten.
     fr: Cet été, nous proposerons des cours de voile pour enfants.
@@ -61,7 +61,7 @@ examples:
     ru: Ты предлагаешь мне работу в своей фирме?
   - form: presentSubjunctive vosotros
     es: Os agradezco que me _ofrezcáis_ vuestra casa.
-    en: I'm grateful to you all for offering me your home.
+    en: I’m grateful to you all for offering me your home.
     bg: Благодаря ви, че ми предлагате дома си.
     de: Ich danke euch, dass ihr mir euer Haus anbietet.
     fr: Je vous remercie de me proposer votre maison.

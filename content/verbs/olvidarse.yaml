@@ -34,7 +34,7 @@ examples:
     ru: Я забыл достать курицу из морозилки.
   - form: negativeImperative vosotros
     es: _No os olvidéis_ de regar los geranios.
-    en: Don't forget to water the geraniums.
+    en: Don’t forget to water the geraniums.
     bg: Не забравяйте да полеете мушкатото.
     de: Vergesst nicht, die Geranien zu gießen.
     fr: N’oubliez pas d’arroser les géraniums.

@@ -16,7 +16,7 @@ antonyms: [apoyar, aceptar]
 examples:
   - form: present yo
     es: No _me opongo_ al plan, pero tengo dudas.
-    en: I don't object to the plan, but I have my doubts.
+    en: I don’t object to the plan, but I have my doubts.
     bg: Не съм против плана, но имам съмнения.
     de: Ich bin nicht gegen den Plan, aber ich habe Zweifel.
     fr: Je ne m’oppose pas au projet, mais j’ai des doutes.

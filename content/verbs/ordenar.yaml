@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [card-index-dividers, books]
 english: [tidy, tidies, tidied, tidied, tidying]
 meanings:
-  en: [to tidy, to sort, to order]
+  en: [to tidy, to sort, to order (someone to do something)]
   bg: [подреждам, нареждам]
   de: [aufräumen, ordnen, befehlen]
   fr: [ranger, classer, ordonner]
@@ -34,7 +34,7 @@ examples:
     ru: Судья приказала освободить зал.
   - form: imperative vosotros
     es: _Ordenad_ vuestro cuarto antes de cenar.
-    en: Tidy your room before dinner, both of you.
+    en: Tidy your room before dinner, all of you.
     bg: Подредете стаята си преди вечеря.
     de: Räumt vor dem Abendessen euer Zimmer auf.
     fr: Rangez votre chambre avant le dîner.

@@ -35,7 +35,7 @@ examples:
     ru: Я наконец рассортировал фотографии по датам.
   - form: presentProgressive nosotros
     es: _Estamos organizando_ una fiesta sorpresa para Elena.
-    en: We're organising a surprise party for Elena.
+    en: We’re organising a surprise party for Elena.
     bg: Организираме парти изненада за Елена.
     de: Wir organisieren gerade eine Überraschungsparty für Elena.
     fr: Nous organisons une fête surprise pour Elena.

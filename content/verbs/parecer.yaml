@@ -7,7 +7,7 @@ omitTenses: [imperative]
 meanings:
   en: [to seem, to look like]
   bg: [изглеждам, струвам се]
-  de: [scheinen, aussehen wie]
+  de: [scheinen (den Anschein haben), aussehen wie]
   fr: [sembler, paraître]
   it: [sembrare, parere]
   pt: [parecer]

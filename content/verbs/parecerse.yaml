@@ -16,7 +16,7 @@ antonyms: [diferenciarse]
 examples:
   - form: present tu
     es: _Te pareces_ mucho a tu madre en la sonrisa.
-    en: Your smile is a lot like your mother's.
+    en: Your smile is a lot like your mother’s.
     bg: Много приличаш на майка си по усмивката.
     de: Wenn du lächelst, ähnelst du sehr deiner Mutter.
     fr: Tu ressembles beaucoup à ta mère quand tu souris.

@@ -5,7 +5,7 @@ image: [person-walking mirrored, door]
 english: [pass, passes, passed, passed, passing]
 meanings:
   en: [to pass, to happen, to spend (time)]
-  bg: [минавам, случвам се, прекарвам]
+  bg: [минавам, случвам се, прекарвам (време)]
   de: [vorbeigehen, passieren, verbringen]
   fr: [passer, se passer]
   it: [passare, succedere, trascorrere]
@@ -43,7 +43,7 @@ examples:
     ru: В детстве мы проводили лето в деревне.
   - form: future yo
     es: _Pasaré_ por tu casa después del trabajo.
-    en: I'll come by your house after work.
+    en: I’ll come by your house after work.
     bg: Ще мина през вас след работа.
     de: Ich komme nach der Arbeit bei dir vorbei.
     fr: Je passerai chez toi après le travail.
@@ -78,7 +78,7 @@ phrases:
     pt: divertir-se
     ru: хорошо проводить время
   - es: no pasa nada
-    en: it's all right, never mind
+    en: it’s all right, never mind
     bg: няма нищо
     de: das macht nichts
     fr: ce n’est pas grave

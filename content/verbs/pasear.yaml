@@ -6,7 +6,7 @@ english: [go for a walk, goes for a walk, went for a walk, gone for a walk, goin
 meanings:
   en: [to go for a walk, to stroll, to take for a walk]
   bg: [разхождам се, разхождам]
-  de: [spazieren gehen, ausführen]
+  de: [spazieren gehen, ausführen (Hund)]
   fr: [se promener, promener]
   it: [passeggiare, portare a spasso]
   pt: [passear]

@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [person-raising-hand, hot-beverage]
 english: [ask for, asks for, asked for, asked for, asking for]
 meanings:
-  en: [to ask for, to order]
+  en: [to ask for, to order (food or goods)]
   bg: [моля, искам, поръчвам]
   de: [bitten, bestellen]
   fr: [demander, commander]

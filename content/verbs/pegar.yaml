@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [adhesive-bandage, page-with-curl]
 english: [stick, sticks, stuck, stuck, sticking]
 meanings:
-  en: [to stick, to hit, to go with]
+  en: [to stick, to hit, to go with (match)]
   bg: [лепя, удрям, подхождам]
   de: [kleben, schlagen, passen zu]
   fr: [coller, frapper, aller avec]
@@ -17,7 +17,7 @@ antonyms: [despegar]
 examples:
   - form: present ellos
     es: Esos zapatos no _pegan_ con el vestido.
-    en: Those shoes don't go with the dress.
+    en: Those shoes don’t go with the dress.
     bg: Тези обувки не си отиват с роклята.
     de: Diese Schuhe passen nicht zum Kleid.
     fr: Ces chaussures ne vont pas avec la robe.
@@ -35,7 +35,7 @@ examples:
     ru: Я приклеил записку на холодильник.
   - form: negativeImperative tu
     es: ¡_No pegues_ a tu hermano!
-    en: Don't hit your brother!
+    en: Don’t hit your brother!
     bg: Не удряй брат си!
     de: Schlag deinen Bruder nicht!
     fr: Ne frappe pas ton frère !

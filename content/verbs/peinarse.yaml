@@ -5,7 +5,7 @@ image: [woman-curly-hair, hair-pick]
 english:
   [comb one's hair, combs one's hair, combed one's hair, combed one's hair, combing one's hair]
 meanings:
-  en: [to comb one's hair, to do one's hair]
+  en: [to comb one’s hair, to do one’s hair]
   bg: [реша се, правя си прическа]
   de: [sich kämmen, sich frisieren]
   fr: [se peigner, se coiffer]
@@ -16,7 +16,7 @@ antonyms: [despeinarse]
 examples:
   - form: present yo
     es: Cuando tengo prisa, _me peino_ en el ascensor.
-    en: When I'm in a hurry, I comb my hair in the lift.
+    en: When I’m in a hurry, I comb my hair in the lift.
     bg: Когато бързам, се реша в асансьора.
     de: Wenn ich es eilig habe, kämme ich mich im Aufzug.
     fr: Quand je suis pressé, je me coiffe dans l’ascenseur.
@@ -43,7 +43,7 @@ examples:
     ru: Причешись немного перед выходом.
 phrases:
   - es: peinarse con raya en medio
-    en: to part one's hair in the middle
+    en: to part one’s hair in the middle
     bg: реша се на път по средата
     de: einen Mittelscheitel tragen
     fr: se coiffer avec la raie au milieu

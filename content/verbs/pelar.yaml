@@ -10,7 +10,7 @@ meanings:
   fr: [éplucher, peler]
   it: [sbucciare, pelare]
   pt: [descascar]
-  ru: [чистить, очищать от кожуры]
+  ru: [очищать (от кожуры), чистить (овощи)]
 reflexive: pelarse
 synonyms: [mondar]
 examples:

@@ -4,7 +4,7 @@ publishedAt: 2027-01-04
 image: [person-wrestling, anger-symbol]
 english: [fight, fights, fought, fought, fighting]
 meanings:
-  en: [to fight, to fall out]
+  en: [to fight, to fall out (with someone)]
   bg: [карам се, бия се]
   de: [sich streiten, sich prügeln]
   fr: [se disputer, se battre]

@@ -51,7 +51,7 @@ examples:
     ru: Что подумают соседи, когда это увидят?
   - form: presentProgressive nosotros
     es: _Estamos pensando_ en adoptar un gato.
-    en: We're thinking of adopting a cat.
+    en: We’re thinking of adopting a cat.
     bg: Мислим да осиновим котка.
     de: Wir überlegen, eine Katze aufzunehmen.
     fr: Nous pensons adopter un chat.
@@ -60,7 +60,7 @@ examples:
     ru: Мы подумываем взять кошку.
   - form: presentSubjunctive tu
     es: Es hora de que _pienses_ en tu futuro.
-    en: It's time you thought about your future.
+    en: It’s time you thought about your future.
     bg: Време е да помислиш за бъдещето си.
     de: Es ist Zeit, dass du an deine Zukunft denkst.
     fr: Il est temps que tu penses à ton avenir.

@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [purse, hole]
 english: [lose, loses, lost, lost, losing]
 meanings:
-  en: [to lose, to miss, to waste]
+  en: [to lose, to miss (a train or a chance), to waste]
   bg: [губя, изпускам]
   de: [verlieren, verpassen]
   fr: [perdre, rater]

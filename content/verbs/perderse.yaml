@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [confused-face, world-map]
 english: [get lost, gets lost, got lost, got lost, getting lost]
 meanings:
-  en: [to get lost, to miss]
+  en: [to get lost, to miss (an event)]
   bg: [изгубвам се, пропускам]
   de: [sich verlaufen, verpassen]
   fr: [se perdre, rater]
@@ -34,7 +34,7 @@ examples:
     ru: Двое туристов заблудились в тумане.
   - form: negativeImperative tu
     es: _No te pierdas_ el último capítulo de la serie.
-    en: Don't miss the last episode of the series.
+    en: Don’t miss the last episode of the series.
     bg: Не пропускай последния епизод на сериала.
     de: Verpass nicht die letzte Folge der Serie.
     fr: Ne rate pas le dernier épisode de la série.
@@ -43,7 +43,7 @@ examples:
     ru: Не пропусти последний эпизод сериала.
 phrases:
   - es: tú te lo pierdes
-    en: it's your loss
+    en: it’s your loss
     bg: ти губиш
     de: dein Pech
     fr: tant pis pour toi

@@ -53,7 +53,7 @@ examples:
     ru: Я никому не позволю тебя обидеть.
   - form: presentProgressive vosotros
     es: Le _estáis permitiendo_ demasiadas cosas al niño.
-    en: You two are letting the boy get away with too much.
+    en: You are all letting the boy get away with too much.
     bg: Позволявате твърде много неща на детето.
     de: Ihr erlaubt dem Jungen zu viel.
     fr: Vous permettez trop de choses au petit.
@@ -67,7 +67,7 @@ examples:
     de: Es wundert mich, dass du dieses Verhalten im Unterricht zulässt.
     fr: Ça m’étonne que tu permettes ce comportement en classe.
     it: Mi sorprende che tu permetta quel comportamento in classe.
-    pt: Me surpreende que você permita esse comportamento na aula.
+    pt: Surpreende-me que você permita esse comportamento na aula.
     ru: Меня удивляет, что ты допускаешь такое поведение на уроке.
 phrases:
   - es: si el tiempo lo permite

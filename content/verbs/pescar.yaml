@@ -5,12 +5,12 @@ image: [fishing-pole, canoe]
 english: [fish, fishes, fished, fished, fishing]
 meanings:
   en: [to fish, to catch]
-  bg: [ловя риба, хващам]
+  bg: [ловя (риба), хващам]
   de: [angeln, fischen, fangen]
   fr: [pêcher, attraper]
   it: [pescare]
   pt: [pescar]
-  ru: [ловить рыбу, рыбачить]
+  ru: [рыбачить, ловить (рыбу)]
 synonyms: [capturar, atrapar]
 examples:
   - form: present ellos

@@ -6,7 +6,7 @@ english: [be able, is able, was able, been able, being able]
 englishByTense: { present: can, imperfect: could, conditional: could }
 omitTenses: [presentProgressive, imperfectProgressive, imperative, negativeImperative]
 meanings:
-  en: [to be able to, can, may]
+  en: [to be able to, to be allowed to]
   bg: [мога]
   de: [können, dürfen]
   fr: [pouvoir]
@@ -25,7 +25,7 @@ examples:
     ru: Можешь сделать музыку потише?
   - form: preterite yo
     es: Anoche no _pude_ dormir por el calor.
-    en: I couldn't sleep last night because of the heat.
+    en: I couldn’t sleep last night because of the heat.
     bg: Снощи не можах да спя от жегата.
     de: Letzte Nacht konnte ich wegen der Hitze nicht schlafen.
     fr: Cette nuit, je n’ai pas pu dormir à cause de la chaleur.

@@ -5,7 +5,7 @@ image: [palm-down-hand, potted-plant]
 english: [put, puts, put, put, putting]
 meanings:
   en: [to put, to place, to switch on]
-  bg: [слагам, поставям, пускам]
+  bg: [слагам, поставям, пускам (уред)]
   de: [stellen, legen, einschalten]
   fr: [mettre, poser, allumer]
   it: [mettere, porre, accendere]

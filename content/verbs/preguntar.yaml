@@ -44,7 +44,7 @@ examples:
     ru: В детстве ты обо всём спрашивал «почему».
   - form: future yo
     es: Mañana _preguntaré_ si quedan plazas.
-    en: Tomorrow I'll ask if there are any places left.
+    en: Tomorrow I’ll ask if there are any places left.
     bg: Утре ще попитам дали има свободни места.
     de: Morgen werde ich fragen, ob noch Plätze frei sind.
     fr: Demain, je demanderai s’il reste des places.
@@ -62,7 +62,7 @@ examples:
     ru: Гости спрашивают, где невеста.
   - form: presentSubjunctive vosotros
     es: Es mejor que _preguntéis_ en recepción.
-    en: You'd better ask at reception.
+    en: You’d better ask at reception.
     bg: По-добре попитайте на рецепцията.
     de: Am besten fragt ihr an der Rezeption.
     fr: Il vaut mieux que vous demandiez à la réception.

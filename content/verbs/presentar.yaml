@@ -4,13 +4,13 @@ publishedAt: 2026-12-14
 image: [woman-tipping-hand, bar-chart]
 english: [present, presents, presented, presented, presenting]
 meanings:
-  en: [to present, to introduce, to submit]
-  bg: [представям, запознавам, подавам]
+  en: [to present, to introduce (someone), to submit]
+  bg: [представям, запознавам, подавам (документи)]
   de: [vorstellen, präsentieren, einreichen]
-  fr: [présenter, déposer]
+  fr: [présenter, déposer (un dossier)]
   it: [presentare]
   pt: [apresentar]
-  ru: [представлять, знакомить, подавать]
+  ru: [представлять, знакомить, подавать (документы)]
 reflexive: presentarse
 synonyms: [mostrar, exponer]
 examples:

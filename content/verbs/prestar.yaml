@@ -5,12 +5,12 @@ image: [rightwards-hand, blue-book]
 english: [lend, lends, lent, lent, lending]
 meanings:
   en: [to lend]
-  bg: [давам назаем, заемам]
-  de: [leihen, verleihen]
+  bg: [давам назаем, заемам (на някого)]
+  de: [verleihen, leihen (jemandem)]
   fr: [prêter]
   it: [prestare]
   pt: [emprestar]
-  ru: [одалживать, давать взаймы]
+  ru: [давать взаймы, одалживать (кому-либо)]
 reflexive: prestarse
 synonyms: [dejar]
 examples:

@@ -16,7 +16,7 @@ synonyms: [degustar, ensayar, demostrar]
 examples:
   - form: present el
     es: Esa foto no _prueba_ nada.
-    en: That photo doesn't prove anything.
+    en: That photo doesn’t prove anything.
     bg: Тази снимка не доказва нищо.
     de: Dieses Foto beweist gar nichts.
     fr: Cette photo ne prouve rien.
@@ -34,7 +34,7 @@ examples:
     ru: Я попробовал три ключа, и ни один не подошёл.
   - form: presentPerfect vosotros
     es: ¿_Habéis probado_ las croquetas de mi madre?
-    en: Have you all tried my mother's croquettes?
+    en: Have you all tried my mother’s croquettes?
     bg: Опитвали ли сте крокетите на майка ми?
     de: Habt ihr die Kroketten meiner Mutter schon probiert?
     fr: Vous avez goûté les croquettes de ma mère ?
@@ -43,7 +43,7 @@ examples:
     ru: Вы пробовали крокеты моей мамы?
 phrases:
   - es: probar suerte
-    en: to try one's luck
+    en: to try one’s luck
     bg: опитвам късмета си
     de: sein Glück versuchen
     fr: tenter sa chance

@@ -5,11 +5,11 @@ image: [dress, mirror]
 english: [try on, tries on, tried on, tried on, trying on]
 meanings:
   en: [to try on]
-  bg: [пробвам, меря]
+  bg: [пробвам (дреха), меря (дреха)]
   de: [anprobieren]
-  fr: [essayer]
-  it: [provarsi]
-  pt: [experimentar, provar]
+  fr: [essayer (un vêtement)]
+  it: [provarsi (un vestito)]
+  pt: [experimentar (roupa), provar (roupa)]
   ru: [примерять]
 examples:
   - form: present tu

@@ -24,7 +24,7 @@ examples:
     ru: Обещаю тебе, что ничего не скажу.
   - form: preterite vosotros
     es: Me _prometisteis_ que iríamos al zoo.
-    en: You both promised me we would go to the zoo.
+    en: You all promised me we would go to the zoo.
     bg: Обещахте ми, че ще отидем в зоопарка.
     de: Ihr habt mir versprochen, dass wir in den Zoo gehen.
     fr: Vous m’avez promis que nous irions au zoo.

@@ -33,7 +33,7 @@ examples:
     ru: В воскресенье газета опубликовала моё письмо.
   - form: presentPerfect ellos
     es: Todavía no _han publicado_ las notas del examen.
-    en: They haven't published the exam results yet.
+    en: They haven’t published the exam results yet.
     bg: Още не са публикували оценките от изпита.
     de: Sie haben die Prüfungsnoten noch nicht veröffentlicht.
     fr: Ils n’ont pas encore publié les notes de l’examen.

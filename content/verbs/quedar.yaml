@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [clinking-beer-mugs, round-pushpin]
 english: [remain, remains, remained, remained, remaining]
 meanings:
-  en: [to be left, to arrange to meet, to suit]
+  en: [to be left, to arrange to meet, to suit (of clothes)]
   bg: [оставам, уговарям си среща, стоя (за дреха)]
   de: [übrig bleiben, sich verabreden, stehen (Kleidung)]
   fr: [rester, se donner rendez-vous, aller (vêtement)]

@@ -5,10 +5,10 @@ image: [couch-and-lamp, anchor]
 english: [stay, stays, stayed, stayed, staying]
 meanings:
   en: [to stay, to keep, to become]
-  bg: [оставам, задържам, ставам]
+  bg: [оставам, задържам (за себе си), ставам (някакъв)]
   de: [bleiben, behalten, werden]
   fr: [rester, garder, devenir]
-  it: [restare, tenersi, rimanere]
+  it: [restare, tenersi, diventare]
   pt: [ficar, ficar com]
   ru: [оставаться, оставлять себе, становиться]
 synonyms: [permanecer]
@@ -43,7 +43,7 @@ examples:
     ru: Мой брат засиживался за книгами до глубокой ночи.
   - form: future yo
     es: Si sigue nevando, _me quedaré_ en casa.
-    en: If it keeps snowing, I'll stay at home.
+    en: If it keeps snowing, I’ll stay at home.
     bg: Ако продължи да вали сняг, ще си остана вкъщи.
     de: Wenn es weiter schneit, bleibe ich zu Hause.
     fr: S’il continue de neiger, je resterai à la maison.
@@ -61,7 +61,7 @@ examples:
     ru: Многие деревни пустеют.
   - form: presentSubjunctive tu
     es: Quiero que _te quedes_ con el reloj del abuelo.
-    en: I want you to keep Grandad's watch.
+    en: I want you to keep Grandad’s watch.
     bg: Искам ти да задържиш часовника на дядо.
     de: Ich möchte, dass du Opas Uhr behältst.
     fr: Je veux que tu gardes la montre de grand-père.

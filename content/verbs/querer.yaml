@@ -45,7 +45,7 @@ examples:
     ru: Все в районе очень любили мою бабушку.
   - form: future vosotros
     es: Después del viaje _querréis_ daros una ducha.
-    en: You'll all want to have a shower after the journey.
+    en: You’ll all want to have a shower after the journey.
     bg: След пътуването ще искате да си вземете душ.
     de: Nach der Reise werdet ihr duschen wollen.
     fr: Après le voyage, vous voudrez prendre une douche.
@@ -54,7 +54,7 @@ examples:
     ru: После дороги вы захотите принять душ.
   - form: presentSubjunctive tu
     es: Pide lo que _quieras_, que invito yo.
-    en: Order whatever you want, it's my treat.
+    en: Order whatever you want, it’s my treat.
     bg: Поръчай си каквото искаш, аз черпя.
     de: Bestell, was du willst, ich lade dich ein.
     fr: Commande ce que tu veux, c’est moi qui invite.

@@ -43,7 +43,7 @@ examples:
     ru: Какие задачи ты выполнял на прежней должности?
   - form: future nosotros
     es: El viernes _realizaremos_ un simulacro de incendio.
-    en: We'll carry out a fire drill on Friday.
+    en: We’ll carry out a fire drill on Friday.
     bg: В петък ще проведем противопожарно учение.
     de: Am Freitag werden wir eine Brandschutzübung durchführen.
     fr: Vendredi, nous effectuerons un exercice d’incendie.

@@ -52,7 +52,7 @@ examples:
     ru: Победители получат диплом и тысячу евро.
   - form: presentProgressive nosotros
     es: _Estamos recibiendo_ muchas quejas por el ruido.
-    en: We're getting a lot of complaints about the noise.
+    en: We’re getting a lot of complaints about the noise.
     bg: Получаваме много оплаквания заради шума.
     de: Wir bekommen gerade viele Beschwerden wegen des Lärms.
     fr: Nous recevons beaucoup de plaintes à cause du bruit.
@@ -61,7 +61,7 @@ examples:
     ru: Мы получаем много жалоб на шум.
   - form: presentSubjunctive vosotros
     es: No paguéis hasta que _recibáis_ la factura.
-    en: Don't pay until you receive the invoice.
+    en: Don’t pay until you receive the invoice.
     bg: Не плащайте, докато не получите фактурата.
     de: Zahlt erst, wenn ihr die Rechnung bekommt.
     fr: Ne payez pas avant de recevoir la facture.

@@ -33,7 +33,7 @@ examples:
     ru: За потерянным чемоданом никто не обратился.
   - form: conditional yo
     es: Yo que tú, _reclamaría_ a la compañía aérea.
-    en: If I were you, I'd complain to the airline.
+    en: If I were you, I’d complain to the airline.
     bg: На твое място бих подал рекламация до авиокомпанията.
     de: An deiner Stelle würde ich bei der Fluggesellschaft reklamieren.
     fr: À ta place, je ferais une réclamation auprès de la compagnie aérienne.

@@ -15,7 +15,7 @@ synonyms: [recolectar, ordenar]
 examples:
   - form: present yo
     es: Te _recojo_ en el aeropuerto a las ocho.
-    en: I'll pick you up at the airport at eight.
+    en: I’ll pick you up at the airport at eight.
     bg: Ще те взема от летището в осем.
     de: Ich hole dich um acht am Flughafen ab.
     fr: Je passe te prendre à l’aéroport à huit heures.

@@ -6,7 +6,7 @@ english: [remember, remembers, remembered, remembered, remembering]
 meanings:
   en: [to remember, to remind]
   bg: [помня, спомням си, напомням]
-  de: [sich erinnern, erinnern]
+  de: [sich erinnern, erinnern (jemanden)]
   fr: [se souvenir, rappeler]
   it: [ricordare]
   pt: [lembrar, recordar]
@@ -16,7 +16,7 @@ antonyms: [olvidar]
 examples:
   - form: present yo
     es: No _recuerdo_ dónde he aparcado el coche.
-    en: I don't remember where I parked the car.
+    en: I don’t remember where I parked the car.
     bg: Не помня къде паркирах колата.
     de: Ich weiß nicht mehr, wo ich das Auto geparkt habe.
     fr: Je ne me rappelle pas où j’ai garé la voiture.
@@ -43,7 +43,7 @@ examples:
     ru: Те горы напоминали мне родные края.
   - form: future vosotros
     es: _Recordaréis_ este viaje toda la vida.
-    en: You'll all remember this trip for the rest of your lives.
+    en: You’ll all remember this trip for the rest of your lives.
     bg: Ще помните това пътуване цял живот.
     de: Ihr werdet euch euer Leben lang an diese Reise erinnern.
     fr: Vous vous souviendrez de ce voyage toute votre vie.
@@ -52,7 +52,7 @@ examples:
     ru: Вы будете помнить эту поездку всю жизнь.
   - form: presentProgressive nosotros
     es: _Estamos recordando_ nuestros años de universidad.
-    en: We're reminiscing about our university years.
+    en: We’re reminiscing about our university years.
     bg: Припомняме си студентските години.
     de: Wir erinnern uns gerade an unsere Studienzeit.
     fr: Nous sommes en train d’évoquer nos années de fac.
@@ -61,7 +61,7 @@ examples:
     ru: Мы вспоминаем наши студенческие годы.
   - form: presentSubjunctive tu
     es: Me sorprende que aún _recuerdes_ mi nombre.
-    en: I'm surprised you still remember my name.
+    en: I’m surprised you still remember my name.
     bg: Учудвам се, че още помниш името ми.
     de: Es überrascht mich, dass du dich noch an meinen Namen erinnerst.
     fr: Ça m’étonne que tu te souviennes encore de mon nom.

@@ -32,7 +32,7 @@ examples:
     ru: Прошлым летом мы объехали Португалию на фургоне.
   - form: presentPerfect yo
     es: _He recorrido_ todas las librerías buscando ese libro.
-    en: I've been round all the bookshops looking for that book.
+    en: I’ve been round all the bookshops looking for that book.
     bg: Обиколих всички книжарници в търсене на тази книга.
     de: Ich habe alle Buchhandlungen nach diesem Buch abgeklappert.
     fr: J’ai fait toutes les librairies pour trouver ce livre.

@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [right-arrow-curving-left, purse]
 english: [recover, recovers, recovered, recovered, recovering]
 meanings:
-  en: [to recover, to get back, to make up]
+  en: [to recover, to get back, to make up (lost time)]
   bg: [възстановявам, връщам си, наваксвам]
   de: [zurückbekommen, wiedererlangen, nachholen]
   fr: [récupérer, retrouver, rattraper]

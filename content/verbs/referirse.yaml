@@ -5,7 +5,7 @@ image: [backhand-index-pointing-right, speech-balloon]
 english: [refer, refers, referred, referred, referring]
 meanings:
   en: [to refer, to mean]
-  bg: [имам предвид, отнасям се]
+  bg: [имам предвид, отнасям се до]
   de: [sich beziehen, meinen]
   fr: [faire référence, se référer]
   it: [riferirsi]

@@ -14,7 +14,7 @@ meanings:
   en: [to give as a present, to give away]
   bg: [подарявам]
   de: [schenken, verschenken]
-  fr: [offrir, donner]
+  fr: [offrir (un cadeau), donner]
   it: [regalare]
   pt: [dar de presente, presentear]
   ru: [дарить]
@@ -40,7 +40,7 @@ examples:
     ru: Я до сих пор ношу шарф, который ты мне подарил.
   - form: nearFuture yo
     es: _Voy a regalar_ la ropa que ya no uso.
-    en: I'm going to give away the clothes I no longer wear.
+    en: I’m going to give away the clothes I no longer wear.
     bg: Ще подаря дрехите, които вече не нося.
     de: Ich werde die Kleidung verschenken, die ich nicht mehr trage.
     fr: Je vais donner les vêtements que je ne porte plus.

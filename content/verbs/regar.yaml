@@ -6,7 +6,7 @@ english: [water, waters, watered, watered, watering]
 meanings:
   en: [to water, to irrigate]
   bg: [поливам, напоявам]
-  de: [gießen, bewässern]
+  de: [gießen (Pflanzen), bewässern]
   fr: [arroser, irriguer]
   it: [annaffiare, irrigare]
   pt: [regar, irrigar]

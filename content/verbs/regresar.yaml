@@ -34,7 +34,7 @@ examples:
     ru: Мой дядя вернулся из Аргентины спустя тридцать лет.
   - form: future nosotros
     es: _Regresaremos_ al puerto antes de la tormenta.
-    en: We'll return to port before the storm.
+    en: We’ll return to port before the storm.
     bg: Ще се върнем в пристанището преди бурята.
     de: Wir werden vor dem Sturm in den Hafen zurückkehren.
     fr: Nous rentrerons au port avant la tempête.

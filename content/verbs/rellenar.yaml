@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [clipboard, pen]
 english: [fill in, fills in, filled in, filled in, filling in]
 meanings:
-  en: [to fill in, to refill, to stuff]
+  en: [to fill in (a form), to refill, to stuff]
   bg: [попълвам, доливам, пълня]
   de: [ausfüllen, nachfüllen, füllen]
   fr: [remplir, farcir]

@@ -7,7 +7,7 @@ meanings:
   en: [to give up, to surrender]
   bg: [предавам се]
   de: [aufgeben, sich ergeben]
-  fr: [abandonner, se rendre]
+  fr: [abandonner, se rendre (capituler)]
   it: [arrendersi]
   pt: [desistir, render-se]
   ru: [сдаваться]

@@ -4,10 +4,10 @@ publishedAt: 2026-12-14
 image: [performing-arts, bust-in-silhouette]
 english: [represent, represents, represented, represented, representing]
 meanings:
-  en: [to represent, to perform]
+  en: [to represent, to perform (a play)]
   bg: [представлявам, представям]
   de: [vertreten, darstellen, aufführen]
-  fr: [représenter, jouer]
+  fr: [représenter, jouer (une pièce)]
   it: [rappresentare]
   pt: [representar, encenar]
   ru: [представлять, изображать, играть (на сцене)]

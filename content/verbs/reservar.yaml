@@ -10,7 +10,7 @@ meanings:
   fr: [réserver]
   it: [prenotare, riservare]
   pt: [reservar]
-  ru: [бронировать, откладывать]
+  ru: [бронировать, откладывать (про запас)]
 reflexive: reservarse
 synonyms: [guardar, apartar]
 antonyms: [cancelar]

@@ -33,7 +33,7 @@ examples:
     ru: Вчера мы простудились из-за кондиционера.
   - form: future tu
     es: Si sales con el pelo mojado, _te resfriarás_.
-    en: If you go out with wet hair, you'll catch a cold.
+    en: If you go out with wet hair, you’ll catch a cold.
     bg: Ако излезеш с мокра коса, ще настинеш.
     de: Wenn du mit nassen Haaren rausgehst, wirst du dich erkälten.
     fr: Si tu sors les cheveux mouillés, tu vas t’enrhumer.

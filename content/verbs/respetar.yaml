@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [person-bowing, old-woman]
 english: [respect, respects, respected, respected, respecting]
 meanings:
-  en: [to respect, to observe]
+  en: [to respect, to observe (a rule)]
   bg: [уважавам, спазвам]
   de: [respektieren, einhalten]
   fr: [respecter]

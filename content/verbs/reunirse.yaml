@@ -10,7 +10,7 @@ meanings:
   fr: [se réunir, se retrouver]
   it: [riunirsi, incontrarsi]
   pt: [reunir-se]
-  ru: [собираться, встречаться]
+  ru: [собираться (вместе), встречаться]
 synonyms: [juntarse, encontrarse]
 antonyms: [separarse]
 examples:

@@ -7,7 +7,7 @@ meanings:
   en: [to steal, to rob]
   bg: [крада, ограбвам]
   de: [stehlen, rauben]
-  fr: [voler, cambrioler]
+  fr: [voler (dérober), cambrioler]
   it: [rubare, derubare]
   pt: [roubar, furtar]
   ru: [красть, грабить]
@@ -24,7 +24,7 @@ examples:
     ru: Почему ты вечно таскаешь у меня картошку фри?
   - form: preterite el
     es: Una gaviota le _robó_ el bocadillo a Luis.
-    en: A seagull stole Luis's sandwich.
+    en: A seagull stole Luis’s sandwich.
     bg: Една чайка открадна сандвича на Луис.
     de: Eine Möwe hat Luis das belegte Brötchen gestohlen.
     fr: Une mouette a volé le sandwich de Luis.
@@ -33,7 +33,7 @@ examples:
     ru: Чайка украла у Луиса бутерброд.
   - form: presentPerfect ellos
     es: ¡Me _han robado_ la cartera en el metro!
-    en: I've had my wallet stolen on the underground!
+    en: I’ve had my wallet stolen on the underground!
     bg: Откраднаха ми портфейла в метрото!
     de: Man hat mir in der U-Bahn den Geldbeutel gestohlen!
     fr: On m’a volé mon portefeuille dans le métro !
@@ -42,7 +42,7 @@ examples:
     ru: У меня украли кошелёк в метро!
 phrases:
   - es: robar el corazón a alguien
-    en: to steal someone's heart
+    en: to steal someone’s heart
     bg: открадвам сърцето на някого
     de: jemandem das Herz stehlen
     fr: voler le cœur de quelqu’un

@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [broken-chain, collision]
 english: [break, breaks, broke, broken, breaking]
 meanings:
-  en: [to break, to tear, to break up]
+  en: [to break, to tear, to break up (with someone)]
   bg: [чупя, късам]
   de: [zerbrechen, zerreißen, Schluss machen]
   fr: [casser, déchirer, rompre]

@@ -14,12 +14,12 @@ note:
   pt: Usa-se saber para fatos e habilidades, e conocer para pessoas e lugares. No pretérito, saber muitas vezes significa “ficar sabendo”.
   ru: Saber употребляется с фактами и умениями, а conocer — с людьми и местами. В простом прошедшем времени saber часто значит «узнать».
 meanings:
-  en: [to know, to know how to, to taste]
-  bg: [зная, умея, имам вкус]
+  en: [to know, to know how to, to taste (of something)]
+  bg: [зная, умея, имам вкус на]
   de: [wissen, können, schmecken]
-  fr: [savoir, avoir un goût]
+  fr: [savoir, avoir un goût de]
   it: [sapere]
-  pt: [saber, ter gosto]
+  pt: [saber, ter gosto de]
   ru: [знать, уметь, иметь вкус]
 reflexive: saberse
 synonyms: [conocer]

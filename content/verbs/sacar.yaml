@@ -4,10 +4,10 @@ publishedAt: 2026-12-14
 image: [top-hat, rabbit]
 english: [take out, takes out, took out, taken out, taking out]
 meanings:
-  en: [to take out, to get]
+  en: [to take out, to get (a mark or a ticket)]
   bg: [изваждам, изкарвам]
   de: [herausnehmen, herausholen, bekommen]
-  fr: [sortir, retirer, obtenir]
+  fr: [sortir (quelque chose), retirer, obtenir]
   it: [tirare fuori, ottenere]
   pt: [tirar, sacar]
   ru: [вынимать, доставать, получать]

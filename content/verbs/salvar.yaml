@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [ring-buoy, water-wave]
 english: [save, saves, saved, saved, saving]
 meanings:
-  en: [to save, to rescue]
+  en: [to save (from danger), to rescue]
   bg: [спасявам]
   de: [retten]
   fr: [sauver]

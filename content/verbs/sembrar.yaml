@@ -4,9 +4,9 @@ publishedAt: 2027-05-24
 image: [farmer, beans]
 english: [sow, sows, sowed, sown, sowing]
 meanings:
-  en: [to sow, to spread]
-  bg: [сея, всявам]
-  de: [säen, verbreiten]
+  en: [to sow, to spread (fear or doubt)]
+  bg: [сея, всявам (страх)]
+  de: [säen, verbreiten (Angst)]
   fr: [semer]
   it: [seminare]
   pt: [semear]

@@ -16,7 +16,7 @@ synonyms: [notar, percibir, lamentar]
 examples:
   - form: present yo
     es: _Siento_ llegar tarde, había mucho tráfico.
-    en: I'm sorry I'm late; there was a lot of traffic.
+    en: I’m sorry I’m late; there was a lot of traffic.
     bg: Съжалявам, че закъснях, имаше голямо движение.
     de: Tut mir leid, dass ich zu spät komme, es war viel Verkehr.
     fr: Je suis désolé d’être en retard, il y avait beaucoup de circulation.
@@ -25,7 +25,7 @@ examples:
     ru: 'Извините, что я опоздал: были большие пробки.'
   - form: preterite vosotros
     es: ¿_Sentisteis_ el terremoto de anoche?
-    en: Did you all feel last night's earthquake?
+    en: Did you all feel last night’s earthquake?
     bg: Усетихте ли земетресението снощи?
     de: Habt ihr das Erdbeben letzte Nacht gespürt?
     fr: Vous avez senti le tremblement de terre cette nuit ?
@@ -34,7 +34,7 @@ examples:
     ru: Вы почувствовали землетрясение прошлой ночью?
   - form: imperfect nosotros
     es: Hacía tanto frío que no _sentíamos_ los dedos.
-    en: It was so cold that we couldn't feel our fingers.
+    en: It was so cold that we couldn’t feel our fingers.
     bg: Беше толкова студено, че не си усещахме пръстите.
     de: Es war so kalt, dass wir unsere Finger nicht mehr spürten.
     fr: Il faisait si froid que nous ne sentions plus nos doigts.
@@ -43,7 +43,7 @@ examples:
     ru: Было так холодно, что мы не чувствовали пальцев.
   - form: future tu
     es: Solo _sentirás_ un pequeño pinchazo.
-    en: You'll only feel a slight sting.
+    en: You’ll only feel a slight sting.
     bg: Ще усетиш само леко убождане.
     de: Du wirst nur einen kleinen Pikser spüren.
     fr: Tu ne sentiras qu’une petite piqûre.
@@ -61,7 +61,7 @@ examples:
     ru: Фермеры уже ощущают последствия засухи.
   - form: presentSubjunctive el
     es: Es normal que el niño _sienta_ celos del bebé.
-    en: It's normal for the boy to feel jealous of the baby.
+    en: It’s normal for the boy to feel jealous of the baby.
     bg: Нормално е детето да изпитва ревност към бебето.
     de: Es ist normal, dass der Junge auf das Baby eifersüchtig ist.
     fr: Il est normal que l’enfant soit jaloux du bébé.
@@ -70,7 +70,7 @@ examples:
     ru: Это нормально, что мальчик ревнует к малышу.
 phrases:
   - es: lo siento mucho
-    en: I'm very sorry
+    en: I’m very sorry
     bg: много съжалявам
     de: es tut mir sehr leid
     fr: je suis vraiment désolé

@@ -10,7 +10,7 @@ meanings:
   fr: [servir]
   it: [servire]
   pt: [servir]
-  ru: [подавать, служить, годиться]
+  ru: [подавать (на стол), служить, годиться]
 reflexive: servirse
 synonyms: [valer, atender]
 examples:
@@ -43,7 +43,7 @@ examples:
     ru: Студентом я подавал напитки в баре.
   - form: future nosotros
     es: _Serviremos_ el postre en la terraza.
-    en: We'll serve dessert on the terrace.
+    en: We’ll serve dessert on the terrace.
     bg: Ще сервираме десерта на терасата.
     de: Wir werden den Nachtisch auf der Terrasse servieren.
     fr: Nous servirons le dessert sur la terrasse.
@@ -61,7 +61,7 @@ examples:
     ru: Вы ещё подаёте завтраки?
   - form: presentSubjunctive tu
     es: Prefiero que me _sirvas_ poco arroz.
-    en: I'd rather you served me just a little rice.
+    en: I’d rather you served me just a little rice.
     bg: Предпочитам да ми сипеш малко ориз.
     de: Mir ist es lieber, wenn du mir nur wenig Reis gibst.
     fr: Je préfère que tu me serves peu de riz.

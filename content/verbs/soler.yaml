@@ -32,13 +32,13 @@ note:
   pt: Soler é seguido de infinitivo e expressa um hábito, como “costumar”. É usado quase só no presente e no imperfeito.
   ru: После soler ставится инфинитив, обозначающий привычное действие. Глагол употребляется почти только в настоящем времени и имперфекте.
 meanings:
-  en: [to usually do, to tend to]
-  bg: [обикновено правя, имам навик]
+  en: [to tend to, to usually do]
+  bg: [имам навика да, обикновено правя]
   de: [gewöhnlich tun, zu tun pflegen]
   fr: [avoir l’habitude de]
   it: [essere solito]
   pt: [costumar]
-  ru: [обычно делать, иметь обыкновение]
+  ru: [иметь обыкновение, обычно делать]
 synonyms: [acostumbrar]
 examples:
   - form: present yo

@@ -5,7 +5,7 @@ image: [clipboard, incoming-envelope]
 english: [request, requests, requested, requested, requesting]
 meanings:
   en: [to request, to apply for]
-  bg: [искам, кандидатствам за]
+  bg: [заявявам (искане), кандидатствам за]
   de: [beantragen, sich bewerben um]
   fr: [demander, solliciter]
   it: [richiedere, fare domanda di]

@@ -8,7 +8,7 @@ meanings:
   bg: [пускам, освобождавам]
   de: [loslassen, freilassen]
   fr: [lâcher, relâcher]
-  it: [lasciare, mollare, liberare]
+  it: [lasciare andare, mollare, liberare]
   pt: [soltar, largar]
   ru: [отпускать, выпускать]
 reflexive: soltarse
@@ -35,7 +35,7 @@ examples:
     ru: Биологи выпустили в парке двух рысей.
   - form: negativeImperative tu
     es: Pase lo que pase, _no sueltes_ la cuerda.
-    en: Whatever happens, don't let go of the rope.
+    en: Whatever happens, don’t let go of the rope.
     bg: Каквото и да стане, не пускай въжето.
     de: Was auch passiert, lass das Seil nicht los.
     fr: Quoi qu’il arrive, ne lâche pas la corde.

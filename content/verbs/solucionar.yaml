@@ -17,7 +17,7 @@ antonyms: [complicar]
 examples:
   - form: present tu
     es: Gritando no _solucionas_ nada.
-    en: You don't solve anything by shouting.
+    en: You don’t solve anything by shouting.
     bg: С викане нищо не решаваш.
     de: Mit Schreien löst du gar nichts.
     fr: Tu ne règles rien en criant.
@@ -35,7 +35,7 @@ examples:
     ru: Мастер устранил неполадку по телефону.
   - form: future nosotros
     es: Tranquila, lo _solucionaremos_ entre todos.
-    en: Don't worry, we'll sort it out together.
+    en: Don’t worry, we’ll sort it out together.
     bg: Спокойно, ще го решим заедно.
     de: Keine Sorge, wir werden das gemeinsam lösen.
     fr: Ne t’inquiète pas, nous réglerons ça tous ensemble.

@@ -34,7 +34,7 @@ examples:
     ru: В полночь зазвонили колокола собора.
   - form: presentPerfect el
     es: Esta mañana no _ha sonado_ el despertador.
-    en: The alarm didn't go off this morning.
+    en: The alarm didn’t go off this morning.
     bg: Тази сутрин будилникът не звънна.
     de: Heute Morgen hat der Wecker nicht geklingelt.
     fr: Ce matin, le réveil n’a pas sonné.

@@ -8,7 +8,7 @@ meanings:
   bg: [духам, подсказвам]
   de: [blasen, wehen, vorsagen]
   fr: [souffler]
-  it: [soffiare, suggerire]
+  it: [soffiare, suggerire (una risposta)]
   pt: [soprar]
   ru: [дуть, подсказывать]
 examples:

@@ -34,7 +34,7 @@ examples:
     ru: Гроза застала нас в горах.
   - form: nearFuture nosotros
     es: _Vamos a sorprender_ a mamá con una tarta.
-    en: We're going to surprise Mum with a cake.
+    en: We’re going to surprise Mum with a cake.
     bg: Ще изненадаме мама с торта.
     de: Wir werden Mama mit einer Torte überraschen.
     fr: Nous allons surprendre maman avec un gâteau.

@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [palms-up-together, globe-showing-europe-africa]
 english: [hold, holds, held, held, holding]
 meanings:
-  en: [to hold, to support, to maintain]
+  en: [to hold, to support, to maintain (an opinion)]
   bg: [държа, крепя, твърдя]
   de: [halten, stützen, behaupten]
   fr: [tenir, soutenir]
@@ -44,7 +44,7 @@ examples:
     ru: Свидетель утверждал, что ничего не видел.
 phrases:
   - es: sostener la mirada
-    en: to hold someone's gaze
+    en: to hold someone’s gaze
     bg: издържам на погледа
     de: dem Blick standhalten
     fr: soutenir le regard

@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [ladder, up-arrow]
 english: [go up, goes up, went up, gone up, going up]
 meanings:
-  en: [to go up, to get on, to raise]
+  en: [to go up, to get on (a vehicle), to raise]
   bg: [качвам се, качвам, повишавам]
   de: [hinaufgehen, steigen, einsteigen]
   fr: [monter, augmenter]

@@ -15,7 +15,7 @@ synonyms: [proponer, aconsejar]
 examples:
   - form: present yo
     es: Les _sugiero_ la merluza, está muy fresca.
-    en: I suggest the hake, it's very fresh.
+    en: I suggest the hake, it’s very fresh.
     bg: Предлагам ви хека, много е пресен.
     de: Ich empfehle Ihnen den Seehecht, er ist ganz frisch.
     fr: Je vous suggère le merlu, il est très frais.
@@ -33,7 +33,7 @@ examples:
     ru: Преподавательница предложила мне изменить название.
   - form: presentProgressive tu
     es: ¿_Estás sugiriendo_ que la culpa es mía?
-    en: Are you suggesting that it's my fault?
+    en: Are you suggesting that it’s my fault?
     bg: Да не намекваш, че вината е моя?
     de: Willst du damit andeuten, dass es meine Schuld ist?
     fr: Tu es en train de suggérer que c’est ma faute ?

@@ -5,12 +5,12 @@ image: [abacus, plus]
 english: [add up, adds up, added up, added up, adding up]
 meanings:
   en: [to add up, to add, to total]
-  bg: [събирам, прибавям, възлизам на]
+  bg: [събирам (числа), прибавям, възлизам на]
   de: [addieren, hinzufügen, ergeben]
   fr: [additionner, ajouter, totaliser]
   it: [sommare, aggiungere, ammontare a]
   pt: [somar, totalizar]
-  ru: [складывать, прибавлять, составлять в сумме]
+  ru: [складывать (числа), прибавлять, составлять в сумме]
 reflexive: sumarse
 synonyms: [añadir, agregar]
 antonyms: [restar]
@@ -35,7 +35,7 @@ examples:
     ru: Официант неправильно подсчитал общую сумму.
   - form: imperative tu
     es: _Suma_ los puntos y dime quién gana.
-    en: Add up the points and tell me who's winning.
+    en: Add up the points and tell me who’s winning.
     bg: Събери точките и ми кажи кой печели.
     de: Zähl die Punkte zusammen und sag mir, wer gewinnt.
     fr: Additionne les points et dis-moi qui gagne.

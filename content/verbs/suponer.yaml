@@ -24,7 +24,7 @@ examples:
     ru: Полагаю, ты уже знаешь моего мужа.
   - form: preterite nosotros
     es: Como no contestabas, _supusimos_ que dormías.
-    en: As you weren't answering, we assumed you were asleep.
+    en: As you weren’t answering, we assumed you were asleep.
     bg: Понеже не отговаряше, предположихме, че спиш.
     de: Da du nicht geantwortet hast, nahmen wir an, dass du schläfst.
     fr: Comme tu ne répondais pas, nous avons supposé que tu dormais.
@@ -51,7 +51,7 @@ examples:
     ru: Переезд станет большой переменой для всех.
   - form: presentProgressive vosotros
     es: _Estáis suponiendo_ que el banco dirá que sí.
-    en: You're all assuming the bank will say yes.
+    en: You’re all assuming the bank will say yes.
     bg: Вие предполагате, че банката ще се съгласи.
     de: Ihr geht davon aus, dass die Bank Ja sagt.
     fr: Vous supposez que la banque dira oui.
@@ -60,7 +60,7 @@ examples:
     ru: Вы исходите из того, что банк согласится.
   - form: presentSubjunctive ellos
     es: No creo que estos cambios _supongan_ un problema.
-    en: I don't think these changes will pose a problem.
+    en: I don’t think these changes will pose a problem.
     bg: Не мисля, че тези промени ще представляват проблем.
     de: Ich glaube nicht, dass diese Änderungen ein Problem darstellen.
     fr: Je ne pense pas que ces changements posent un problème.

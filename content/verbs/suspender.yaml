@@ -6,7 +6,7 @@ english: [fail, fails, failed, failed, failing]
 meanings:
   en: [to fail (an exam), to call off, to suspend]
   bg: [не издържам (изпит), отменям, преустановявам]
-  de: [durchfallen, absagen, aussetzen]
+  de: [durchfallen (Prüfung), absagen, aussetzen]
   fr: [échouer (à un examen), annuler, suspendre]
   it: [essere bocciato, sospendere]
   pt: [ser reprovado, suspender]

@@ -33,7 +33,7 @@ examples:
     ru: Евро заменил песету.
   - form: future tu
     es: Tú me _sustituirás_ durante las vacaciones.
-    en: You'll stand in for me during the holidays.
+    en: You’ll stand in for me during the holidays.
     bg: Ти ще ме заместваш по време на отпуската.
     de: Du wirst mich während des Urlaubs vertreten.
     fr: C’est toi qui me remplaceras pendant les vacances.

@@ -6,12 +6,12 @@ english:
   [take a long time, takes a long time, took a long time, taken a long time, taking a long time]
 meanings:
   en: [to take (time), to take a long time]
-  bg: [отнема ми (време), бавя се]
+  bg: [бавя се, отнема ми (време)]
   de: [brauchen (Zeit), lange brauchen]
   fr: [mettre (du temps), tarder]
-  it: [metterci, tardare]
+  it: [metterci (tempo), tardare]
   pt: [demorar, levar (tempo)]
-  ru: [тратить (время), задерживаться]
+  ru: [задерживаться, тратить (время)]
 synonyms: [demorarse, retrasarse]
 antonyms: [apresurarse]
 examples:
@@ -35,7 +35,7 @@ examples:
     ru: Мы потратили три часа на сборку того шкафа.
   - form: negativeImperative tu
     es: _No tardes_, que se enfría la sopa.
-    en: Don't be long; the soup's getting cold.
+    en: Don’t be long; the soup’s getting cold.
     bg: Не се бави, че супата изстива.
     de: Beeil dich, die Suppe wird kalt.
     fr: Ne tarde pas, la soupe refroidit.

@@ -43,7 +43,7 @@ examples:
     ru: Мы все боялись учителя латыни.
 phrases:
   - es: me temo que sí
-    en: I'm afraid so
+    en: I’m afraid so
     bg: боя се, че да
     de: ich fürchte, ja
     fr: j’ai bien peur que oui

@@ -4,8 +4,8 @@ publishedAt: 2026-12-14
 image: [backhand-index-pointing-down, musical-keyboard]
 english: [touch, touches, touched, touched, touching]
 meanings:
-  en: [to touch, to play (an instrument), to be one's turn]
-  bg: [докосвам, свиря, мой ред е]
+  en: [to touch, to play (an instrument), to be one’s turn]
+  bg: [докосвам, свиря, на ред съм]
   de: [berühren, spielen (Instrument), an der Reihe sein]
   fr: [toucher, jouer (d’un instrument), être au tour de]
   it: [toccare, suonare]
@@ -33,7 +33,7 @@ examples:
     ru: 'Я потрогала ему лоб: у него был жар.'
   - form: negativeImperative tu
     es: _No toques_ la sartén, que quema.
-    en: Don't touch the frying pan; it's hot.
+    en: Don’t touch the frying pan; it’s hot.
     bg: Не пипай тигана, пари.
     de: Fass die Pfanne nicht an, sie ist heiß.
     fr: Ne touche pas la poêle, elle est brûlante.
@@ -42,7 +42,7 @@ examples:
     ru: Не трогай сковородку, она горячая.
 phrases:
   - es: te toca a ti
-    en: it's your turn
+    en: it’s your turn
     bg: твой ред е
     de: du bist dran
     fr: c’est ton tour

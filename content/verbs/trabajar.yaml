@@ -15,7 +15,7 @@ antonyms: [descansar]
 examples:
   - form: present el
     es: Mi cuñada _trabaja_ en una farmacia del centro.
-    en: My sister-in-law works at a chemist's in the town centre.
+    en: My sister-in-law works at a chemist’s in the town centre.
     bg: Снаха ми работи в аптека в центъра.
     de: Meine Schwägerin arbeitet in einer Apotheke im Zentrum.
     fr: Ma belle-sœur travaille dans une pharmacie du centre-ville.
@@ -51,7 +51,7 @@ examples:
     ru: Сегодня вы будете работать в группах по четыре человека.
   - form: presentProgressive nosotros
     es: _Estamos trabajando_ en un disco nuevo.
-    en: We're working on a new album.
+    en: We’re working on a new album.
     bg: Работим по нов албум.
     de: Wir arbeiten gerade an einem neuen Album.
     fr: Nous travaillons sur un nouvel album.
@@ -60,7 +60,7 @@ examples:
     ru: Мы работаем над новым альбомом.
   - form: presentSubjunctive tu
     es: No me gusta que _trabajes_ hasta tan tarde.
-    en: I don't like you working so late.
+    en: I don’t like you working so late.
     bg: Не ми харесва, че работиш до толкова късно.
     de: Mir gefällt nicht, dass du abends so lange arbeitest.
     fr: Je n’aime pas que tu travailles si tard.

@@ -15,7 +15,7 @@ antonyms: [llevar]
 examples:
   - form: present yo
     es: Os _traigo_ una buena noticia.
-    en: I've got some good news for you all.
+    en: I’ve got some good news for you all.
     bg: Нося ви добра новина.
     de: Ich bringe euch eine gute Nachricht.
     fr: Je vous apporte une bonne nouvelle.
@@ -42,7 +42,7 @@ examples:
     ru: Раньше ты всегда приносил мне цветы.
   - form: future nosotros
     es: La próxima vez _traeremos_ a los niños.
-    en: Next time we'll bring the children.
+    en: Next time we’ll bring the children.
     bg: Следващия път ще доведем децата.
     de: Nächstes Mal bringen wir die Kinder mit.
     fr: La prochaine fois, nous amènerons les enfants.
@@ -60,7 +60,7 @@ examples:
     ru: Ветер несёт пыль из пустыни.
   - form: presentSubjunctive vosotros
     es: Es importante que _traigáis_ calzado cómodo.
-    en: It's important that you all bring comfortable shoes.
+    en: It’s important that you all bring comfortable shoes.
     bg: Важно е да си носите удобни обувки.
     de: Es ist wichtig, dass ihr bequeme Schuhe mitbringt.
     fr: Il est important que vous apportiez des chaussures confortables.
@@ -77,7 +77,7 @@ phrases:
     pt: trazer sorte
     ru: приносить удачу
   - es: me trae sin cuidado
-    en: I couldn't care less
+    en: I couldn’t care less
     bg: все ми е едно
     de: das ist mir völlig egal
     fr: ça m’est bien égal

@@ -6,11 +6,11 @@ english: [transfer, transfers, transferred, transferred, transferring]
 meanings:
   en: [to transfer, to move]
   bg: [премествам, прехвърлям]
-  de: [verlegen, versetzen]
+  de: [verlegen (an einen anderen Ort), versetzen]
   fr: [transférer, déplacer]
   it: [trasferire, spostare]
   pt: [transferir, transportar]
-  ru: [перемещать, перевозить, переводить]
+  ru: [перемещать, перевозить, переводить (на другое место)]
 reflexive: trasladarse
 synonyms: [mover, transportar]
 examples:

@@ -4,8 +4,8 @@ publishedAt: 2026-12-14
 image: [health-worker, adhesive-bandage]
 english: [treat, treats, treated, treated, treating]
 meanings:
-  en: [to treat, to try, to be about]
-  bg: [отнасям се, опитвам се, разглеждам (тема)]
+  en: [to treat, to try (tratar de), to be about]
+  bg: [отнасям се (с някого), опитвам се, разглеждам (тема)]
   de: [behandeln, versuchen, handeln von]
   fr: [traiter, essayer]
   it: [trattare, cercare di, curare]
@@ -43,7 +43,7 @@ examples:
     ru: Раньше мы обращались к учителям на «вы».
   - form: future yo
     es: _Trataré_ de llegar antes de las ocho.
-    en: I'll try to arrive before eight.
+    en: I’ll try to arrive before eight.
     bg: Ще се опитам да пристигна преди осем.
     de: Ich werde versuchen, vor acht da zu sein.
     fr: J’essaierai d’arriver avant huit heures.

@@ -35,7 +35,7 @@ examples:
     ru: Те тяжёлые месяцы очень нас сблизили.
   - form: imperative tu
     es: _Une_ los puntos y verás un elefante.
-    en: Join the dots and you'll see an elephant.
+    en: Join the dots and you’ll see an elephant.
     bg: Свържи точките и ще видиш слон.
     de: Verbinde die Punkte und du siehst einen Elefanten.
     fr: Relie les points et tu verras un éléphant.

@@ -5,12 +5,12 @@ image: [rightwards-hand, screwdriver]
 english: [use, uses, used, used, using]
 meanings:
   en: [to use, to wear]
-  bg: [използвам, нося]
-  de: [benutzen, verwenden, tragen]
-  fr: [utiliser, se servir de, porter]
-  it: [usare, portare]
+  bg: [използвам, нося (дреха)]
+  de: [benutzen, verwenden, tragen (Kleidung)]
+  fr: [utiliser, se servir de, porter (un vêtement)]
+  it: [usare, indossare]
   pt: [usar]
-  ru: [использовать, пользоваться, носить]
+  ru: [использовать, пользоваться, носить (одежду)]
 synonyms: [utilizar, emplear]
 examples:
   - form: present nosotros
@@ -33,7 +33,7 @@ examples:
     ru: Воры воспользовались лестницей, чтобы забраться внутрь.
   - form: imperfect el
     es: Mi padre antes no _usaba_ gafas.
-    en: My father didn't use to wear glasses.
+    en: My father didn’t use to wear glasses.
     bg: Баща ми преди не носеше очила.
     de: Mein Vater trug früher keine Brille.
     fr: Avant, mon père ne portait pas de lunettes.
@@ -42,7 +42,7 @@ examples:
     ru: Раньше мой отец не носил очки.
   - form: future yo
     es: _Usaré_ estos tomates para el gazpacho.
-    en: I'll use these tomatoes for the gazpacho.
+    en: I’ll use these tomatoes for the gazpacho.
     bg: Ще използвам тези домати за гаспачото.
     de: Ich werde diese Tomaten für die Gazpacho verwenden.
     fr: J’utiliserai ces tomates pour le gaspacho.
@@ -60,7 +60,7 @@ examples:
     ru: Ты сейчас пользуешься зарядкой или дашь её мне?
   - form: presentSubjunctive vosotros
     es: Prefiero que no _uséis_ el móvil en la mesa.
-    en: I'd rather you didn't use your phones at the table.
+    en: I’d rather you didn’t use your phones at the table.
     bg: Предпочитам да не използвате телефони на масата.
     de: Mir ist es lieber, wenn ihr am Tisch kein Handy benutzt.
     fr: Je préfère que vous n’utilisiez pas votre portable à table.
@@ -77,7 +77,7 @@ phrases:
     pt: descartável
     ru: одноразовый
   - es: usar la cabeza
-    en: to use one's head
+    en: to use one’s head
     bg: мисля с главата си
     de: seinen Kopf benutzen
     fr: faire marcher sa tête

@@ -10,14 +10,14 @@ meanings:
   fr: [vider]
   it: [svuotare]
   pt: [esvaziar]
-  ru: [опорожнять, освобождать]
+  ru: [опорожнять, освобождать (от содержимого)]
 reflexive: vaciarse
 synonyms: [desocupar]
 antonyms: [llenar]
 examples:
   - form: present yo
     es: Yo _vacío_ el lavavajillas y tú barres.
-    en: I'll empty the dishwasher and you sweep.
+    en: I’ll empty the dishwasher and you sweep.
     bg: Аз изпразвам съдомиялната, а ти метеш.
     de: Ich räume die Spülmaschine aus, und du fegst.
     fr: Je vide le lave-vaisselle et toi, tu balaies.

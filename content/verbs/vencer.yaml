@@ -6,7 +6,7 @@ english: [defeat, defeats, defeated, defeated, defeating]
 meanings:
   en: [to defeat, to overcome, to expire]
   bg: [побеждавам, преодолявам, изтичам (за срок)]
-  de: [besiegen, überwinden, ablaufen]
+  de: [besiegen, überwinden, ablaufen (Frist)]
   fr: [vaincre, surmonter, expirer]
   it: [vincere, sconfiggere, scadere]
   pt: [vencer, derrotar]
@@ -34,7 +34,7 @@ examples:
     ru: Испанки победили Францию в финале.
   - form: future tu
     es: Con el tiempo _vencerás_ tu timidez.
-    en: In time you'll overcome your shyness.
+    en: In time you’ll overcome your shyness.
     bg: С времето ще преодолееш стеснителността си.
     de: Mit der Zeit wirst du deine Schüchternheit überwinden.
     fr: Avec le temps, tu vaincras ta timidité.

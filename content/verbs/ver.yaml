@@ -9,7 +9,7 @@ meanings:
   de: [sehen, ansehen]
   fr: [voir, regarder]
   it: [vedere, guardare]
-  pt: [ver, assistir]
+  pt: [ver, assistir a]
   ru: [видеть, смотреть]
 reflexive: verse
 synonyms: [mirar, observar]

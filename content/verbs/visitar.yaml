@@ -32,7 +32,7 @@ examples:
     ru: Вы посетили Альгамбру, когда ездили в Гранаду?
   - form: nearFuture nosotros
     es: Esta tarde _vamos a visitar_ una bodega.
-    en: This afternoon we're going to visit a winery.
+    en: This afternoon we’re going to visit a winery.
     bg: Днес следобед ще посетим винарска изба.
     de: Heute Nachmittag besichtigen wir ein Weingut.
     fr: Cet après-midi, nous allons visiter une cave.

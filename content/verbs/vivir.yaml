@@ -52,7 +52,7 @@ examples:
     ru: Наши внуки будут жить в совсем другом мире.
   - form: presentProgressive yo
     es: De momento _estoy viviendo_ con mis tíos.
-    en: For now I'm living with my aunt and uncle.
+    en: For now I’m living with my aunt and uncle.
     bg: Засега живея при леля и чичо.
     de: Vorerst wohne ich bei meiner Tante und meinem Onkel.
     fr: Pour l’instant, j’habite chez mon oncle et ma tante.

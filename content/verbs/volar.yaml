@@ -7,7 +7,7 @@ meanings:
   en: [to fly, to blow up]
   bg: [летя, взривявам]
   de: [fliegen, sprengen]
-  fr: [voler, faire sauter]
+  fr: [voler (dans les airs), faire sauter]
   it: [volare, far saltare]
   pt: [voar, explodir]
   ru: [летать, лететь, взрывать]

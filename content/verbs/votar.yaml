@@ -6,7 +6,7 @@ english: [vote, votes, voted, voted, voting]
 meanings:
   en: [to vote]
   bg: [гласувам]
-  de: [wählen, abstimmen]
+  de: [abstimmen, wählen]
   fr: [voter]
   it: [votare]
   pt: [votar]
