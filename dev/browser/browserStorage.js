@@ -12,37 +12,34 @@ export function createBrowserKeyValueStore() {
   };
 }
 
-/** The file store on IndexedDB. It indexes the blobs first, because `getFileUri` is synchronous. */
+/** The file store on IndexedDB. It reads every file first, because `getFileUri` is synchronous. */
 export async function openBrowserFileStore() {
   const database = createStore('verbena-media', 'files');
-  const blobsByPath = new Map(await entries(database));
+  const bytesByPath = new Map(await entries(database));
   const urisByPath = new Map();
   const listPaths = (directoryName) =>
-    [...blobsByPath.keys()].filter((path) => path.startsWith(`${directoryName}/`));
+    [...bytesByPath.keys()].filter((path) => path.startsWith(`${directoryName}/`));
 
   return {
     async writeFile(directoryName, fileName, bytes) {
-      const blob = new Blob([bytes], {
-        type: fileName.endsWith('.mp3') ? 'audio/mpeg' : 'image/webp',
-      });
-      await set(`${directoryName}/${fileName}`, blob, database);
-      blobsByPath.set(`${directoryName}/${fileName}`, blob);
+      await set(`${directoryName}/${fileName}`, bytes, database);
+      bytesByPath.set(`${directoryName}/${fileName}`, bytes);
     },
 
     listFiles: async (directoryName) => listPaths(directoryName).map((path) => path.split('/')[1]),
 
     listDirectories: async () => [
-      ...new Set([...blobsByPath.keys()].map((path) => path.split('/')[0])),
+      ...new Set([...bytesByPath.keys()].map((path) => path.split('/')[0])),
     ],
 
     getDirectorySize: async (directoryName) =>
-      listPaths(directoryName).reduce((total, path) => total + blobsByPath.get(path).size, 0),
+      listPaths(directoryName).reduce((total, path) => total + bytesByPath.get(path).length, 0),
 
     async removeDirectory(directoryName) {
       const paths = listPaths(directoryName);
       await delMany(paths, database);
       for (const path of paths) {
-        blobsByPath.delete(path);
+        bytesByPath.delete(path);
         urisByPath.delete(path);
       }
     },
@@ -50,8 +47,10 @@ export async function openBrowserFileStore() {
     getFileUri(directoryName, fileName) {
       const path = `${directoryName}/${fileName}`;
       if (!urisByPath.has(path)) {
+        const type = fileName.endsWith('.mp3') ? 'audio/mpeg' : 'image/webp';
+        const blob = new Blob([bytesByPath.get(path) ?? ''], { type });
         // The fragment names the file, so that a test can tell which clip a blob URL is.
-        urisByPath.set(path, `${URL.createObjectURL(blobsByPath.get(path) ?? new Blob())}#${path}`);
+        urisByPath.set(path, `${URL.createObjectURL(blob)}#${path}`);
       }
       return urisByPath.get(path);
     },
