@@ -1,5 +1,4 @@
 import path from 'node:path';
-import fastifyCors from '@fastify/cors';
 import Fastify from 'fastify';
 import { createMediaResolver } from './catalogue/mediaResolver.js';
 import { loadContent } from './content/loadContent.js';
@@ -9,29 +8,26 @@ import { catalogueRoutes } from './routes/catalogueRoutes.js';
 import { handleError, handleNotFound } from './routes/errors.js';
 import { readSettings } from './settings.js';
 
-async function createApp({
-  contentDirectory,
-  mediaCacheDirectory,
-  catalogueDate,
-  logLevel = 'warn',
-}) {
+// The data is public, and a plain GET needs no preflight, so one header is all that CORS takes.
+function allowAnyOrigin(request, reply, done) {
+  reply.header('access-control-allow-origin', '*');
+  done();
+}
+
+async function createApp({ contentDirectory, mediaCacheDirectory, catalogueDate }) {
   const content = loadContent(contentDirectory);
   const mediaLibrary = await createMediaLibrary({
     cacheDirectory: mediaCacheDirectory,
     recordingsDirectory: path.join(contentDirectory, 'recordings'),
   });
 
-  const app = Fastify({
-    logger: { level: logLevel },
-    // Only errors are logged, so a child logger per request would be wasted work.
-    childLoggerFactory: (logger) => logger,
-    frameworkErrors: handleError,
-  });
+  // Fastify's logger stays off: it slows every request, and only server errors are logged.
+  const app = Fastify({ frameworkErrors: handleError });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
   app.addHook('onClose', () => mediaLibrary.close());
+  app.addHook('onRequest', allowAnyOrigin);
 
-  app.register(fastifyCors, { origin: '*', methods: ['GET', 'HEAD'] });
   app.register(catalogueRoutes, {
     content,
     mediaLibrary,
@@ -44,7 +40,7 @@ async function createApp({
 
 /**
  * Starts the service and returns its `url` and a `close` function. `options` takes any of the
- * settings that `readSettings` returns, and `logLevel`; a `port` of 0 picks a free one.
+ * settings that `readSettings` returns; a `port` of 0 picks a free one.
  */
 export async function startServer(options = {}) {
   const settings = { ...readSettings({}), ...options };

@@ -209,11 +209,11 @@ test('serves one file to 200 concurrent requests for a cold clip', async (contex
 
 test('keeps file paths out of the response to a failed render', async (context) => {
   const options = createOptions();
+  context.mock.method(console, 'error', () => {});
   const fileAsDirectory = path.join(options.contentDirectory, 'tenses.yaml');
   const { url } = await startServerForTest(context, {
     ...options,
     mediaCacheDirectory: fileAsDirectory,
-    logLevel: 'silent',
   });
   const { imageUrl } = await fetchJson(`${url}/verbs/hablar`);
 

@@ -1,6 +1,7 @@
 import fastifyEtag from '@fastify/etag';
 import { z } from 'zod';
 import { buildSummary, buildTenses, buildVerb } from '../catalogue/buildCatalogue.js';
+import { createPublicationCalendar } from '../catalogue/publicationCalendar.js';
 import { sendError } from './errors.js';
 import { createJsonResponseCache } from './jsonResponseCache.js';
 
@@ -10,13 +11,8 @@ const sinceSchema = z.iso.date().optional();
 export async function catalogueRoutes(app, { content, mediaLibrary, catalogueDate }) {
   const { verbs, tenses } = content;
   const verbsById = new Map(verbs.map((verb) => [verb.id, verb]));
-  const publicationDates = [...new Set(verbs.map((verb) => verb.publishedAt))];
+  const calendar = createPublicationCalendar(verbs, catalogueDate);
   const responseCache = createJsonResponseCache();
-
-  function isPublished(date) {
-    // Date.parse reads a date without a time as midnight UTC.
-    return catalogueDate ? date <= catalogueDate : Date.parse(date) <= Date.now();
-  }
 
   await app.register(fastifyEtag);
 
@@ -25,7 +21,7 @@ export async function catalogueRoutes(app, { content, mediaLibrary, catalogueDat
     if (!isValid) return sendError(reply, 400, 'since must be a date as YYYY-MM-DD');
 
     // Keying by the matching dates lets all requests with the same result share one cache entry.
-    const dates = publicationDates.filter((date) => date >= since && isPublished(date));
+    const dates = calendar.listPublishedDates(since);
     return responseCache.sendJson(reply, `catalogue ${dates}`, () =>
       verbs
         .filter((verb) => dates.includes(verb.publishedAt))
@@ -35,7 +31,7 @@ export async function catalogueRoutes(app, { content, mediaLibrary, catalogueDat
 
   app.get('/verbs/:id', (request, reply) => {
     const verb = verbsById.get(request.params.id);
-    if (!verb || !isPublished(verb.publishedAt)) return reply.callNotFound();
+    if (!verb || !calendar.isPublished(verb.publishedAt)) return reply.callNotFound();
     return responseCache.sendJson(reply, `verb ${verb.id}`, () => buildVerb(verb, mediaLibrary));
   });
 

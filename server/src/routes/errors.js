@@ -14,6 +14,6 @@ export function handleNotFound(request, reply) {
 /** Responds with the status alone, because an error's message can hold file paths. */
 export function handleError(error, request, reply) {
   const isClientError = error.statusCode >= 400 && error.statusCode < 500;
-  if (!isClientError) request.log.error(error);
+  if (!isClientError) console.error('%s %s failed:', request.method, request.url, error);
   sendError(reply, isClientError ? error.statusCode : 500);
 }
