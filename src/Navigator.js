@@ -19,6 +19,8 @@ import { LibraryScreen } from './screens/Library/LibraryScreen';
 import { OrganizerScreen } from './screens/OrganizerScreen';
 import { PlayerScreen } from './screens/Player/PlayerScreen';
 import { PlaylistScreen } from './screens/PlaylistScreen';
+import { PracticeScreen } from './screens/Practice/PracticeScreen';
+import { ProgressScreen } from './screens/Progress/ProgressScreen';
 import { SettingsScreen } from './screens/Settings/SettingsScreen';
 import { AddVerbsScreen, ChooseVerbScreen } from './screens/VerbPickerScreens';
 import { TRANSITION_MS } from './theme/tokens';
@@ -37,6 +39,8 @@ const PLAYER_OPTIONS = {
   gestureDirection: 'vertical',
   gestureResponseDistance: 120,
 };
+// The outer accent key and options lie within the back gesture's area.
+const PRACTICE_OPTIONS = { gestureEnabled: false };
 
 export function Navigator() {
   const theme = useTheme();
@@ -55,6 +59,8 @@ export function Navigator() {
             <Stack.Screen name="Cards" component={CardsScreen} />
             <Stack.Screen name="Conjugation" component={ConjugationScreen} />
             <Stack.Screen name="Player" component={PlayerScreen} options={PLAYER_OPTIONS} />
+            <Stack.Screen name="Practice" component={PracticeScreen} options={PRACTICE_OPTIONS} />
+            <Stack.Screen name="Progress" component={ProgressScreen} />
             <Stack.Screen name="Collection" component={CollectionScreen} />
             <Stack.Screen name="CollectionSettings" component={CollectionSettingsScreen} />
             <Stack.Screen name="CustomPreset" component={CustomPresetScreen} />

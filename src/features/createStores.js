@@ -5,6 +5,7 @@ import { createNoticeStore } from './notices/noticeStore';
 import { createOrganizerStore } from './organizer/organizerStore';
 import { createClipPlayer } from './playback/clipPlayer';
 import { createTensePlayer } from './playback/tensePlayer';
+import { createPracticeStore } from './practice/practiceStore';
 import { createSettingsStore } from './settings/settingsStore';
 import { createRecordStore } from './storage/recordStore';
 import { createVerbStore } from './verbs/verbStore';
@@ -37,6 +38,7 @@ export function createStores(services) {
       contentClient,
       fileStore,
     }),
+    practice: createPracticeStore({ records, settings, organizer, catalogue, verbs }),
     clipPlayer: createClipPlayer({ audioPlayer, settings, notices }),
     tensePlayer: createTensePlayer({ audioPlayer, records, settings, verbs, notices }),
   };

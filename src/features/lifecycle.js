@@ -24,6 +24,7 @@ export async function loadRemainder(stores) {
     downloads.load(),
     catalogue.loadSummaries(),
     tensePlayer.load(),
+    stores.practice.load(),
   ]);
   if (records.getState().quarantinedCount > 0) notices.showNotice('storage.recordSetAside');
   await notices.reportFailure(reconcileDownloads({ ...stores, fileStore: services.fileStore }));

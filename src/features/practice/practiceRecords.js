@@ -29,7 +29,7 @@ export const PRACTICE_RECORD_KINDS = {
     schema: z.object({
       verbId: verbIdSchema,
       cards: z.record(tenseIdSchema, cardSchema),
-      // The persons of each tense that has fewer than six, so that Home counts without the verb.
+      // The persons of each tense that lacks some, so that Home can count without loading the verb.
       defectiveTenses: z.record(tenseIdSchema, z.array(personSchema)),
     }),
     getId: (record) => record.verbId,

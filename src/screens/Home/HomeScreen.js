@@ -9,6 +9,7 @@ import { CollectionStrip } from './CollectionStrip';
 import { ConjugateBlock } from './ConjugateBlock';
 import { DownloadBanner } from './DownloadBanner';
 import { EmptyHome } from './EmptyHome';
+import { PracticeBlock } from './PracticeBlock';
 import { TensesBlock } from './TensesBlock';
 
 export function HomeScreen({ navigation }) {
@@ -34,7 +35,13 @@ export function HomeScreen({ navigation }) {
   );
 
   return (
-    <Screen title="Verbena" variant="hero" leading={null} actions={actions}>
+    <Screen
+      title="Verbena"
+      variant="hero"
+      leading={null}
+      actions={actions}
+      headerContent={hasVerbs && <PracticeBlock />}
+    >
       {hasVerbs ? (
         <ScreenContent>
           <Entrance order={0}>
