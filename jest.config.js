@@ -23,6 +23,7 @@ module.exports = {
     testMatch: ['**/*.test.js'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpJest.js'],
+    transform: { '\\.mp3$': '<rootDir>/tests/support/audioAssetTransformer.js' },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
   })),
 };

@@ -46,6 +46,7 @@ export function createBrowserVideoPlayer() {
     async replaceAsync({ uri }) {
       setStatus('loading');
       audio.src = uri;
+      emitEvent('sourceChange');
     },
 
     // A pause or a new source rejects the pending play; a load error has its own event.

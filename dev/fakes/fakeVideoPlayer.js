@@ -1,11 +1,21 @@
+const LOAD_MICROTASK_COUNT = 3;
+
+async function waitForMicrotasks() {
+  for (let index = 0; index < LOAD_MICROTASK_COUNT; index += 1) await Promise.resolve();
+}
+
 /**
- * expo-video's player without sound or timers: a clip ends when the test calls `finishClip`. Like
- * the iOS player, it starts playing when its rate is set. `playedSources` lists every source that
- * began to play, and a URI in `failingUris` reports a load error.
+ * expo-video's player without sound or timers, with the event order of `platform` ("ios" or
+ * "android"). A clip ends when the test calls `finishClip`. `playedSources` lists every source that
+ * began to play, and a URI in `failingUris` reports a load error. A test's own call to `play` or
+ * `pause` acts as the lock screen.
  */
-export function createFakeVideoPlayer() {
+export function createFakeVideoPlayer(platform = 'ios') {
+  const isAndroid = platform === 'android';
   const listenersByEvent = new Map();
   let rate = 1;
+  let shouldPlayWhenReady = false;
+  let requestedSource = null;
 
   const player = {
     status: 'idle',
@@ -21,43 +31,68 @@ export function createFakeVideoPlayer() {
     },
     set playbackRate(nextRate) {
       rate = nextRate;
-      player.play();
+      if (!isAndroid) player.play();
     },
 
     addListener: (name, listener) => listenersByEvent.set(name, listener),
     emitEvent: (name, payload) => listenersByEvent.get(name)(payload),
 
     async replaceAsync(source) {
-      Object.assign(player, { source, currentTime: 0 });
-      setStatus('loading');
-      await Promise.resolve();
-      if (player.source === source)
-        setStatus(player.failingUris.has(source.uri) ? 'error' : 'readyToPlay');
+      requestedSource = source;
+      loadSource(source);
     },
 
     play() {
-      if (player.playing || player.status !== 'readyToPlay') return;
-      if (player.playedSources.at(-1) !== player.source) player.playedSources.push(player.source);
-      setPlaying(true);
+      shouldPlayWhenReady = true;
+      updatePlaying();
     },
 
     pause() {
-      if (player.playing) setPlaying(false);
+      shouldPlayWhenReady = false;
+      updatePlaying();
     },
 
     finishClip() {
       player.currentTime = player.duration;
-      player.pause();
-      player.emitEvent('playToEnd');
+      if (isAndroid) {
+        player.status = 'idle';
+        player.playing = false;
+        player.emitEvent('playToEnd');
+        player.emitEvent('statusChange', { status: 'idle' });
+        player.emitEvent('playingChange', { isPlaying: false });
+      } else {
+        shouldPlayWhenReady = false;
+        updatePlaying();
+        player.emitEvent('playToEnd');
+      }
     },
   };
+
+  async function loadSource(source) {
+    // Android replaces the item before `replaceAsync` resolves, and iOS after.
+    await (isAndroid ? undefined : waitForMicrotasks());
+    if (source !== requestedSource) return;
+    Object.assign(player, { source, currentTime: 0 });
+    setStatus('loading');
+    player.emitEvent('sourceChange', { source });
+
+    await waitForMicrotasks();
+    if (source !== requestedSource) return;
+    setStatus(player.failingUris.has(source.uri) ? 'error' : 'readyToPlay');
+  }
 
   function setStatus(status) {
     player.status = status;
     player.emitEvent('statusChange', { status });
+    updatePlaying();
   }
 
-  function setPlaying(isPlaying) {
+  function updatePlaying() {
+    const isPlaying = shouldPlayWhenReady && player.status === 'readyToPlay';
+    if (isPlaying === player.playing) return;
+    if (isPlaying && player.playedSources.at(-1) !== player.source) {
+      player.playedSources.push(player.source);
+    }
     player.playing = isPlaying;
     player.emitEvent('playingChange', { isPlaying });
   }

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { createFakeContent } from '../../dev/fakeContent';
 import { createFakeVideoPlayer } from '../../dev/fakes/fakeVideoPlayer';
 import { createMemoryFileStore, createMemoryKeyValueStore } from '../../dev/fakes/memoryStores';
@@ -23,7 +25,7 @@ export function createFakeDevice({ languageCodes = ['en'], switches, content } =
     videoPlayer: null,
 
     createServices() {
-      device.videoPlayer = createFakeVideoPlayer();
+      device.videoPlayer = createFakeVideoPlayer(Platform.OS);
       return {
         contentClient: device.contentClient,
         networkMonitor,

@@ -1,41 +1,47 @@
 import { createStore } from 'zustand/vanilla';
 
-const IDLE_STATE = { status: 'idle', itemIndex: 0, item: null, step: null };
+const IDLE_STATE = { status: 'idle', itemIndex: 0, item: null, step: null, isSeeking: false };
 
 /**
  * Creates the state machine behind all playback. It advances only on events of `audioPlayer`,
  * never on a timer, because Android stops JavaScript timers while the screen is locked.
  *
  * It plays a program: `{ itemCount, loadItem(index), listSteps(item), getRate(), shouldLoop() }`.
+ * `loadItem` resolves to null, or rejects, for an item that is unavailable.
  * A step is `{ position, source, isSilence, metadata }`, with a null `source` for a missing clip.
  * `listSteps` is called again for every step and positions only grow within an item, so options
  * can change at any time without losing the position.
  *
  * `status` is "idle", "playing", "paused" or, at the end, "finished", "unavailable" (every clip was
- * missing or failed) or "empty" (there was no step at all).
+ * missing or failed) or "empty" (there was no step at all). While `isSeeking`, `itemIndex` is the
+ * item being loaded, and `item` and `step` are still the previous ones.
  */
 export function createPlaybackQueue(audioPlayer) {
   const store = createStore(() => IDLE_STATE);
   let program = null;
-  // `{ controls, isComplete }` of the clip that this queue has in the player.
-  let activeClip = null;
-  // The search for an item that is under way. A newer search replaces it.
-  let activeSearch = null;
   let outcome = null;
+  // The player's controls while this queue owns it.
+  let controls = null;
+  // Incremented to cancel the seek that is waiting for its item.
+  let seekId = 0;
 
   const getStatus = () => store.getState().status;
   const getRate = (step) => (step.isSilence ? 1 : program.getRate());
 
+  function acquirePlayer() {
+    controls ??= audioPlayer.acquire(handlePlayerEvent);
+  }
+
   function releasePlayer() {
-    activeSearch = null;
-    activeClip?.controls.stop();
-    activeClip = null;
+    seekId += 1;
+    controls?.release();
+    controls = null;
   }
 
   function finishProgram() {
     releasePlayer();
-    if (outcome.hasPlayed) store.setState({ status: 'finished' });
-    else store.setState({ status: outcome.hasMissingAudio ? 'unavailable' : 'empty' });
+    const silentStatus = outcome.hasMissingAudio ? 'unavailable' : 'empty';
+    store.setState({ status: outcome.hasPlayed ? 'finished' : silentStatus, isSeeking: false });
   }
 
   /** Returns the first playable step after `position`. A skipped clip takes its pause with it. */
@@ -53,86 +59,70 @@ export function createPlaybackQueue(audioPlayer) {
     return null;
   }
 
-  function loadStep(step) {
-    const clip = { isComplete: false };
-    const shouldPlay = getStatus() === 'playing';
-    activeClip = clip;
-    clip.controls = audioPlayer.load(
-      { source: step.source, rate: getRate(step), metadata: step.metadata, shouldPlay },
-      (event) => {
-        if (clip === activeClip) handleClipEvent(event, step);
-      },
-    );
+  // A preempted queue has no controls, and loads its step when it resumes.
+  function loadCurrentStep() {
+    const { status, step } = store.getState();
+    controls?.load({
+      source: step.source,
+      metadata: step.metadata,
+      rate: getRate(step),
+      shouldPlay: status === 'playing',
+    });
   }
 
-  function enterStep(changes) {
-    store.setState(changes);
-    // A paused queue that lost the player does not take it back before it resumes.
-    if (getStatus() === 'playing' || activeClip) loadStep(changes.step);
+  function enterStep(item, step) {
+    store.setState({ item, step, isSeeking: false });
+    loadCurrentStep();
   }
 
-  function handleClipEvent(event, step) {
-    if (event === 'replaced') {
-      activeClip = null;
-      store.setState({ status: 'paused' });
-    } else if (event === 'paused') {
-      store.setState({ status: 'paused' });
-    } else if (event === 'resumed') {
-      store.setState({ status: 'playing' });
-    } else if (!activeClip.isComplete) {
-      activeClip.isComplete = true;
-      completeStep(step, event === 'ended');
-    }
+  function handlePlayerEvent(event) {
+    if (event === 'preempted') controls = null;
+    if (event === 'ended' || event === 'failed') completeStep(event === 'ended');
+    else store.setState({ status: event === 'resumed' ? 'playing' : 'paused' });
   }
 
-  function completeStep(step, hasEnded) {
+  function completeStep(hasEnded) {
+    const { item, itemIndex, step } = store.getState();
     if (!hasEnded) outcome.hasMissingAudio = true;
-    else if (!step.isSilence) outcome = { ...outcome, hasPlayed: true, silentItemCount: 0 };
+    else if (!step.isSilence) recordProgress();
 
-    const { item, itemIndex } = store.getState();
     const nextStep = findStep(item, step.position, hasEnded);
-    if (nextStep) enterStep({ step: nextStep });
+    if (nextStep) enterStep(item, nextStep);
     else seekItem(itemIndex + 1);
   }
 
-  async function loadItem(index) {
-    try {
-      return await program.loadItem(index);
-    } catch {
-      if (outcome) outcome.hasMissingAudio = true;
-      return null;
-    }
+  function recordProgress() {
+    outcome = { ...outcome, hasPlayed: true, silentItemCount: 0 };
   }
 
   /** Enters the first playable item from `startIndex` on, searching in `direction` (1 or -1). */
   async function seekItem(startIndex, { direction = 1, afterPosition = -1 } = {}) {
-    const search = {};
-    activeSearch = search;
-    if (activeClip) activeClip.isComplete = true;
-
     if (startIndex < 0) return seekItem(0);
     const isPastEnd = startIndex >= program.itemCount;
     // `silentItemCount` ends a loop in which nothing can be played.
     const canLoop = program.shouldLoop() && outcome.silentItemCount < program.itemCount;
     if (isPastEnd && !canLoop) return finishProgram();
 
+    seekId += 1;
+    const ownSeekId = seekId;
     const itemIndex = isPastEnd ? 0 : startIndex;
-    outcome.silentItemCount += 1;
-    store.setState({ itemIndex });
-    const item = await loadItem(itemIndex);
-    if (search !== activeSearch) return;
+    // An item that is entered in the middle may still have playable steps before `afterPosition`.
+    if (afterPosition < 0) outcome.silentItemCount += 1;
+    store.setState({ itemIndex, isSeeking: true });
+    const item = await program.loadItem(itemIndex).catch(() => null);
+    if (ownSeekId !== seekId) return;
 
+    if (!item) outcome.hasMissingAudio = true;
     const step = item && findStep(item, afterPosition, false);
     if (!step) return seekItem(itemIndex + direction, { direction });
-    activeSearch = null;
-    enterStep({ item, step });
+    enterStep(item, step);
   }
 
   function skipItem(direction) {
     if (getStatus() !== 'playing' && getStatus() !== 'paused') return;
-    activeClip?.controls.pause();
-    // Skipping by hand past the last item is a normal end, not a lack of audio.
-    outcome = { ...outcome, hasPlayed: outcome.hasPlayed || !activeSearch, silentItemCount: 0 };
+    controls?.unload();
+    // Skipping past the last item is a normal end, not a lack of audio.
+    recordProgress();
     seekItem(store.getState().itemIndex + direction, { direction });
   }
 
@@ -141,9 +131,10 @@ export function createPlaybackQueue(audioPlayer) {
 
     /** Plays `nextProgram` from the step at or after `position` of the item at `itemIndex`. */
     start(nextProgram, { itemIndex = 0, position = 0 } = {}) {
-      activeClip?.controls.pause();
+      controls?.unload();
+      acquirePlayer();
       program = nextProgram;
-      outcome = { hasPlayed: itemIndex + position > 0, hasMissingAudio: false, silentItemCount: 0 };
+      outcome = { hasPlayed: false, hasMissingAudio: false, silentItemCount: 0 };
       store.setState({ ...IDLE_STATE, status: 'playing', itemIndex });
       seekItem(itemIndex, { afterPosition: position - 1 });
     },
@@ -151,15 +142,17 @@ export function createPlaybackQueue(audioPlayer) {
     pause() {
       if (getStatus() !== 'playing') return;
       store.setState({ status: 'paused' });
-      activeClip?.controls.pause();
+      controls?.pause();
     },
 
     resume() {
       if (getStatus() !== 'paused') return;
+      const wasPreempted = controls === null;
+      acquirePlayer();
       store.setState({ status: 'playing' });
-      if (activeSearch) return;
-      if (activeClip) activeClip.controls.resume();
-      else loadStep(store.getState().step);
+      if (store.getState().isSeeking) return;
+      if (wasPreempted) loadCurrentStep();
+      else controls.resume();
     },
 
     skipToNext: () => skipItem(1),
@@ -168,7 +161,7 @@ export function createPlaybackQueue(audioPlayer) {
     /** Applies the program's current rate to the clip in the player. */
     refreshRate() {
       const { step } = store.getState();
-      if (step) activeClip?.controls.setRate(getRate(step));
+      if (step) controls?.setRate(getRate(step));
     },
 
     stop() {

@@ -6,7 +6,7 @@ import { shuffleItems } from '../../utils/arrays';
 import { sourceSchema } from '../organizer/sources';
 import { GAP_SECONDS, REPEAT_COUNTS, SPEEDS } from '../settings/settingsSchema';
 import { createPlaybackQueue } from './playbackQueue';
-import { listTenseSteps } from './tenseSteps';
+import { getEntryPosition, listTenseSteps } from './tenseSteps';
 
 const SESSION_KEY = 'playerSession';
 const POSITION_KEY = 'playerPosition';
@@ -50,21 +50,28 @@ export function createTensePlayer({ audioPlayer, records, settings, verbs, notic
   const saveRecords = (recordsByKey) => notices.reportFailure(records.writeRecords(recordsByKey));
   const removeSavedSession = () => saveRecords({ [SESSION_KEY]: null, [POSITION_KEY]: null });
 
-  queue.subscribe(({ status, item, itemIndex, step }, previous) => {
+  // The position is stored once per verb and on a pause, not for every clip.
+  queue.subscribe(({ status, itemIndex, step, isSeeking }, previous) => {
     const hasStatusChanged = status !== previous.status;
     if (status === 'playing' || status === 'paused') {
-      if (!step || (item === previous.item && !hasStatusChanged)) return;
-      saveRecords({ [POSITION_KEY]: { itemIndex, position: step.position } });
+      if (!step || isSeeking || !(previous.isSeeking || hasStatusChanged)) return;
+      resumePosition = { itemIndex, position: getEntryPosition(step) };
+      saveRecords({ [POSITION_KEY]: resumePosition });
     } else if (hasStatusChanged && status !== 'idle') {
       removeSavedSession();
     }
   });
 
+  // `loadVerb` would stream a verb whose download was removed after it was queued.
+  async function loadStoredVerb(verbId) {
+    return verbs.listStoredVerbIds().includes(verbId) ? verbs.loadVerb(verbId) : null;
+  }
+
   async function loadVerbAt(index) {
     const { queuedVerbIds } = getSession();
-    const verb = await verbs.loadVerb(queuedVerbIds[index]);
-    // Loading one verb ahead avoids a gap. A failure is handled when that verb's turn comes.
-    if (index + 1 < queuedVerbIds.length) verbs.loadVerb(queuedVerbIds[index + 1]).catch(() => {});
+    const verb = await loadStoredVerb(queuedVerbIds[index]);
+    // Loading one verb ahead avoids a gap. A failure is handled when the queue reaches that verb.
+    loadStoredVerb(queuedVerbIds[index + 1]).catch(() => {});
     return verb;
   }
 
@@ -75,6 +82,7 @@ export function createTensePlayer({ audioPlayer, records, settings, verbs, notic
   }
 
   function playSession(session, position) {
+    resumePosition = position;
     store.setState({ session });
     saveRecords({ [SESSION_KEY]: session, [POSITION_KEY]: position });
     const program = {

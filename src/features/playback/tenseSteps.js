@@ -43,6 +43,11 @@ function listFormSlots(verb, form, options) {
   ];
 }
 
+/** Returns the position at which the form or example of `step` begins, including its prompt. */
+export function getEntryPosition({ position }) {
+  return position - (position % SLOTS_PER_ENTRY);
+}
+
 /** Returns the queue steps of `verb` in one tense; none when it has no form for the persons. */
 export function listTenseSteps(verb, tenseId, options) {
   const forms = verb.forms.filter(
