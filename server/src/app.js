@@ -6,6 +6,7 @@ import { createMediaLibrary } from './media/mediaLibrary.js';
 import { mediaRoutes } from './media/mediaRoutes.js';
 import { catalogueRoutes } from './routes/catalogueRoutes.js';
 import { handleError, handleNotFound } from './routes/errors.js';
+import { retainTickObject } from './retainTickObject.js';
 import { readSettings } from './settings.js';
 
 // The data is public, and a plain GET needs no preflight, so one header is all that CORS takes.
@@ -28,11 +29,7 @@ async function createApp({ contentDirectory, mediaCacheDirectory, catalogueDate 
   app.addHook('onClose', () => mediaLibrary.close());
   app.addHook('onRequest', allowAnyOrigin);
 
-  app.register(catalogueRoutes, {
-    content,
-    mediaLibrary,
-    catalogueDate,
-  });
+  app.register(catalogueRoutes, { content, mediaLibrary, catalogueDate });
   app.register(mediaRoutes, { mediaLibrary: createMediaResolver(content.verbs, mediaLibrary) });
   app.get('/health', () => ({ status: 'ok' }));
   return app;
@@ -43,6 +40,7 @@ async function createApp({ contentDirectory, mediaCacheDirectory, catalogueDate 
  * settings that `readSettings` returns; a `port` of 0 picks a free one.
  */
 export async function startServer(options = {}) {
+  retainTickObject();
   const settings = { ...readSettings({}), ...options };
   const app = await createApp(settings);
   try {

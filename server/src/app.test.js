@@ -5,7 +5,7 @@ import http from 'node:http';
 import path from 'node:path';
 import { json } from 'node:stream/consumers';
 import { after, before, describe, test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { startServer } from './app.js';
 import { createContentDirectory, createVerbFields } from './content/testContent.js';
 

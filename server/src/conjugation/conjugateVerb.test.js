@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { Conjugator } from '@jirimracek/conjugate-esp';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { conjugateVerb } from './conjugateVerb.js';
 import { isCommandTense, isReflexive } from './grammar.js';
 

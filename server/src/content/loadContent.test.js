@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import yaml from 'js-yaml';
+import * as yaml from 'js-yaml';
 import { getVerbId } from './contentFiles.js';
 import { loadContent, readContent } from './loadContent.js';
 import {

@@ -2,7 +2,7 @@ import { copyFileSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'nod
 import os from 'node:os';
 import path from 'node:path';
 import { after } from 'node:test';
-import yaml from 'js-yaml';
+import * as yaml from 'js-yaml';
 import { readSettings } from '../settings.js';
 import { TENSES_FILE } from './contentFiles.js';
 
