@@ -1,9 +1,15 @@
 import { listMediaPaths } from '../src/features/verbs/verbMedia';
+import { REQUEST_TIMEOUT_MS } from '../src/services/contentClient';
 import { AppError } from '../src/utils/AppError';
+import { rejectOnAbort } from '../src/utils/rejectOnAbort';
 import bundledContent from './fakeContentData.json';
 
 const decodeBase64 = (base64) =>
   Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+
+async function waitForDelay(delayMs) {
+  if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
+}
 
 function indexFiles(entries) {
   const filesByPath = new Map();
@@ -31,8 +37,10 @@ export function createFakeContent(initialSwitches = {}, { tenses, entries } = bu
   const filesByPath = indexFiles(entries);
   const networkListeners = new Set();
 
-  async function simulateRequest(description) {
-    if (switches.delayMs > 0) await new Promise((resolve) => setTimeout(resolve, switches.delayMs));
+  async function simulateRequest(description, signal) {
+    const { delayMs } = switches;
+    await rejectOnAbort(waitForDelay(Math.min(delayMs, REQUEST_TIMEOUT_MS)), signal);
+    if (delayMs >= REQUEST_TIMEOUT_MS) throw new AppError('timeout', `${description}: timed out`);
     if (switches.isOffline) throw new AppError('unreachable', `${description}: offline`);
   }
 
@@ -44,10 +52,11 @@ export function createFakeContent(initialSwitches = {}, { tenses, entries } = bu
         .filter((summary) => summary.publishedAt >= since);
     },
 
-    async getVerb(verbId) {
-      await simulateRequest(`getVerb("${verbId}")`);
-      if (verbId === switches.failingVerbId)
+    async getVerb(verbId, { signal } = {}) {
+      await simulateRequest(`getVerb("${verbId}")`, signal);
+      if (verbId === switches.failingVerbId) {
         throw new AppError('refused', `Verb "${verbId}" is set to fail`);
+      }
       const entry = entries.find(({ verb }) => verb.id === verbId);
       if (!entry) throw new AppError('notFound', `No verb "${verbId}"`);
       return entry.verb;
@@ -58,8 +67,8 @@ export function createFakeContent(initialSwitches = {}, { tenses, entries } = bu
       return tenses;
     },
 
-    async fetchFile(mediaPath) {
-      await simulateRequest(`fetchFile("${mediaPath}")`);
+    async fetchFile(mediaPath, { signal } = {}) {
+      await simulateRequest(`fetchFile("${mediaPath}")`, signal);
       const file = !switches.missingPaths.includes(mediaPath) && filesByPath.get(mediaPath);
       if (!file) throw new AppError('notFound', `No file "${mediaPath}"`);
       file.bytes ??= decodeBase64(file.base64);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { AppError } from '../utils/AppError';
 import { mapInBatches } from '../utils/mapInBatches';
+import { rejectOnAbort } from '../utils/rejectOnAbort';
 import { mediaPathSchema, summarySchema, tenseListSchema, verbSchema } from './contentSchemas';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -40,28 +41,34 @@ async function readMedia(response) {
   return bytes;
 }
 
-/** Creates the HTTP `ContentClient`. Every method rejects with an `AppError`. */
+/**
+ * Creates the HTTP `ContentClient`. Every method rejects with an `AppError`, unless the caller's
+ * own `signal` aborted it.
+ */
 export function createContentClient({ baseUrl, timeoutMs = REQUEST_TIMEOUT_MS }) {
   const rootUrl = baseUrl.replace(/\/+$/, '');
+
+  async function fetchBody(path, readBody, signal) {
+    const response = await fetch(rootUrl + path, { signal, redirect: 'error' });
+    if (!response.ok) {
+      const code = response.status === 404 ? 'notFound' : 'refused';
+      throw new AppError(code, `GET ${path} returned HTTP ${response.status}`);
+    }
+    return readBody(response);
+  }
 
   /** The timeout covers the body too, because a response can stall after its headers. */
   async function sendRequest(path, readBody, signal) {
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
     const timer = setTimeout(abortRequest, timeoutMs);
+    if (signal?.aborted) abortRequest();
     signal?.addEventListener('abort', abortRequest);
     try {
-      const response = await fetch(rootUrl + path, {
-        signal: controller.signal,
-        redirect: 'error',
-      });
-      if (!response.ok) {
-        const code = response.status === 404 ? 'notFound' : 'refused';
-        throw new AppError(code, `GET ${path} returned HTTP ${response.status}`);
-      }
-      return await readBody(response);
+      // On Android, an aborted read of the body does not reject: it resolves to the partial body.
+      return await rejectOnAbort(fetchBody(path, readBody, controller.signal), controller.signal);
     } catch (cause) {
-      if (cause instanceof AppError) throw cause;
+      if (cause instanceof AppError || signal?.aborted) throw cause;
       const code = controller.signal.aborted ? 'timeout' : 'unreachable';
       throw new AppError(code, `GET ${path} failed: ${cause.message}`, { cause });
     } finally {

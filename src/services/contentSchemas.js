@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
+import { createIdSchema } from '../utils/createIdSchema';
+
 export const PERSONS = ['yo', 'tu', 'el', 'nosotros', 'vosotros', 'ellos'];
 
 // Ids name directories and media paths name files and requests, so neither may hold "." segments,
 // a scheme or a host.
-export const verbIdSchema = z.string().regex(/^[a-z][a-z0-9-]{0,63}$/);
-export const mediaPathSchema = z.string().regex(/^\/(audio|images)(\/[\w-]+)+\.(mp3|webp)$/);
+export const verbIdSchema = createIdSchema(/^[a-z][a-z0-9-]{0,63}$/);
+export const mediaPathSchema = z.string().regex(/^\/(audio|images)\/[\w-]{1,128}\.(mp3|webp)$/);
 
 const textByLanguageSchema = z.record(z.string(), z.string());
 const rangeSchema = z.tuple([z.int().min(0), z.int().min(0)]);
@@ -76,7 +78,7 @@ export const verbSchema = verbHeadingSchema.extend({
 });
 
 const tenseSchema = z.object({
-  id: z.string().regex(/^\w+$/),
+  id: createIdSchema(/^\w+$/),
   name: textByLanguageSchema,
   spanishName: z.string(),
   mood: z.string(),

@@ -23,6 +23,10 @@ export function createFileStore() {
       const partialFile = new File(directory, fileName + PARTIAL_SUFFIX);
       partialFile.create({ overwrite: true });
       partialFile.write(bytes);
+      // On Android, a write that fills the disk can end early without an error.
+      if (partialFile.size !== bytes.length) {
+        throw new Error(`Wrote ${partialFile.size} of ${bytes.length} bytes to ${fileName}`);
+      }
       await partialFile.move(new File(directory, fileName), { overwrite: true });
     },
 
@@ -46,7 +50,7 @@ export function createFileStore() {
     },
 
     getFileUri(directoryName, fileName) {
-      return new File(getDirectory(directoryName), fileName).uri;
+      return Paths.join(Paths.document, MEDIA_DIRECTORY_NAME, directoryName, fileName);
     },
   };
 }

@@ -1,7 +1,10 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 
-// `isInternetReachable` is not used: Android reports false on a LAN that does reach the service.
-const getIsConnected = (networkState) => networkState.isConnected !== false;
+// Android reports a LAN without internet as not reachable, although the service can be on it, and
+// a transport that expo-network does not know, such as USB, as reachable but not connected.
+function getIsConnected({ isConnected, isInternetReachable }) {
+  return isConnected !== false || isInternetReachable === true;
+}
 
 export function createNetworkMonitor() {
   return {

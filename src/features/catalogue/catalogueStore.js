@@ -30,7 +30,7 @@ function createSummaryState(summaries) {
 const isSameJson = (first, second) => JSON.stringify(first) === JSON.stringify(second);
 
 /**
- * Holds the cached verb summaries and tenses. A refresh adds and replaces summaries but never
+ * Holds the cached verb summaries and tenses. A refresh adds and replaces them but never
  * removes one, so that no response can damage the cache.
  */
 export function createCatalogueStore({ records, contentClient }) {
@@ -42,6 +42,7 @@ export function createCatalogueStore({ records, contentClient }) {
     errorCode: null,
   }));
   const runSerially = pLimit(1);
+  let refreshCount = 0;
   let fullFetchAt = 0;
   let searchIndexCache = null;
 
@@ -54,10 +55,23 @@ export function createCatalogueStore({ records, contentClient }) {
     store.setState({ ...summaryState, isLoaded: true });
   }
 
-  async function saveTenses(tenses) {
-    if (isSameJson(tenses, store.getState().tenses)) return;
+  async function saveTenses(fetchedTenses) {
+    const cachedTenses = store.getState().tenses;
+    const tenses = Object.values(indexBy([...cachedTenses, ...fetchedTenses], 'id')).sort(
+      (first, second) => first.order - second.order,
+    );
+    if (isSameJson(tenses, cachedTenses)) return;
     await records.writeRecords({ [TENSES_KEY]: tenses });
     store.setState({ tenses });
+  }
+
+  /** Removes surplus chunks too, whose outdated summaries would otherwise load again. */
+  function createChunkRecords(summaries) {
+    const chunks = splitIntoChunks(summaries, CHUNK_SIZE);
+    return Object.fromEntries([
+      ...records.listKeys(CHUNK_PREFIX).map((key) => [key, null]),
+      ...chunks.map((chunk, index) => [CHUNK_PREFIX + index, chunk]),
+    ]);
   }
 
   async function saveSummaries(fetchedSummaries, fetchedAt) {
@@ -72,9 +86,8 @@ export function createCatalogueStore({ records, contentClient }) {
     const state = hasChanges
       ? createSummaryState([...summaries, ...fetchedSummaries])
       : { summaries, summariesById };
-    const chunks = hasChanges ? splitIntoChunks(state.summaries, CHUNK_SIZE) : [];
     await records.writeRecords({
-      ...Object.fromEntries(chunks.map((chunk, index) => [CHUNK_PREFIX + index, chunk])),
+      ...(hasChanges && createChunkRecords(state.summaries)),
       [STATUS_KEY]: { fullFetchAt: fetchedAt, summaryCount: state.summaries.length },
     });
     fullFetchAt = fetchedAt;
@@ -83,7 +96,8 @@ export function createCatalogueStore({ records, contentClient }) {
 
   async function fetchChanges(shouldFetchAll) {
     const nowMs = Date.now();
-    const isFullFetch = shouldFetchAll || nowMs - fullFetchAt > FULL_FETCH_INTERVAL_MS;
+    // The age is negative after the clock was set back.
+    const isFullFetch = shouldFetchAll || Math.abs(nowMs - fullFetchAt) > FULL_FETCH_INTERVAL_MS;
     const since = isFullFetch ? undefined : findNewestDate(store.getState().summaries);
     const [tenses, summaries] = await Promise.all([
       contentClient.getTenses(),
@@ -108,10 +122,12 @@ export function createCatalogueStore({ records, contentClient }) {
     /** Fetches what is new. It never rejects: a failure is published as `errorCode`. */
     async refresh({ shouldFetchAll = false } = {}) {
       if (store.getState().isRefreshing && !shouldFetchAll) return runSerially(() => {});
+      refreshCount += 1;
       store.setState({ isRefreshing: true });
       return runSerially(async () => {
         const errorCode = await fetchChanges(shouldFetchAll).then(() => null, getErrorCode);
-        store.setState({ isRefreshing: false, errorCode });
+        refreshCount -= 1;
+        store.setState({ isRefreshing: refreshCount > 0, errorCode });
       });
     },
 

@@ -5,6 +5,8 @@ import { listMeanings } from '../conjugation/translations';
 // Subject pronouns, clitics and "no", which learners type before a form: "no te levantes".
 const FORM_PREFIX_PATTERN =
   /^((yo|tu|el|ella|usted|nosotr[oa]s|vosotr[oa]s|ell[oa]s|ustedes|no|me|te|se|nos|os) )+/;
+// The infinitive marker, reflexive pronoun or gloss that learners leave out of a meaning.
+const MEANING_AFFIX_PATTERN = /^(to|sich|se) |^s['’]|-se$| \(.*\)$/g;
 const RANK_COUNT = 6;
 
 function foldText(text) {
@@ -23,7 +25,7 @@ function createEntry(summary, language) {
   const infinitive = foldText(summary.infinitive);
   const forms = joinTerms(summary.searchForms);
   const meanings = listMeanings(summary, language);
-  const bareMeanings = meanings.map((meaning) => meaning.replace(/^(to|sich|se) |^s’/, ''));
+  const bareMeanings = meanings.map((meaning) => meaning.replace(MEANING_AFFIX_PATTERN, ''));
   return {
     summary,
     meanings: joinTerms([...meanings, ...bareMeanings]),

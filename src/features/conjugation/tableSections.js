@@ -1,5 +1,4 @@
 import { PERSONS } from '../../services/contentSchemas';
-import { indexBy } from '../../utils/arrays';
 
 /**
  * Returns the conjugation table of `verb` as `{ key, tense, person, forms, examples }` sections:
@@ -9,11 +8,11 @@ import { indexBy } from '../../utils/arrays';
 export function buildTableSections({ verb, tenses, selection, mode }) {
   const selectedTenses = tenses.filter((tense) => selection.tenseIds.includes(tense.id));
   const selectedPersons = PERSONS.filter((person) => selection.persons.includes(person));
-  const tensesById = indexBy(selectedTenses, 'id');
+  const tenseIds = new Set(selectedTenses.map((tense) => tense.id));
   const forms = verb.forms.filter(
-    (form) => form.tenseId in tensesById && selectedPersons.includes(form.person),
+    (form) => tenseIds.has(form.tenseId) && selectedPersons.includes(form.person),
   );
-  const examples = verb.examples.filter((example) => example.tenseId in tensesById);
+  const examples = verb.examples.filter((example) => tenseIds.has(example.tenseId));
 
   const createSection = (heading, isInSection) => ({
     ...heading,

@@ -1,4 +1,4 @@
-import { listJobs } from './jobRules';
+import { getWaitMs, listJobs } from './jobRules';
 
 // A second verb keeps the connections busy while the first one finishes.
 const MAX_ACTIVE_JOBS = 2;
@@ -29,13 +29,11 @@ export function createDownloadScheduler({ getJobs, canRun, runJob }) {
     const waitingJobs = listJobs(getJobs(), ['queued']).filter(
       ({ verbId }) => !activeRuns.has(verbId) && !heldVerbIds.has(verbId),
     );
-    const dueJobs = waitingJobs.filter((job) => (job.nextAttemptAt ?? 0) <= nowMs);
+    const dueJobs = waitingJobs.filter((job) => getWaitMs(job, nowMs) === 0);
     dueJobs.slice(0, MAX_ACTIVE_JOBS - activeRuns.size).forEach(startJob);
 
-    const retryTimes = waitingJobs.map((job) => job.nextAttemptAt).filter((time) => time > nowMs);
-    if (retryTimes.length > 0) {
-      retryTimer = setTimeout(scheduleJobs, Math.min(...retryTimes) - nowMs);
-    }
+    const waitsMs = waitingJobs.map((job) => getWaitMs(job, nowMs)).filter((waitMs) => waitMs > 0);
+    if (waitsMs.length > 0) retryTimer = setTimeout(scheduleJobs, Math.min(...waitsMs));
   }
 
   return {

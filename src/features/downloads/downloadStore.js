@@ -8,11 +8,14 @@ import { markNewIfUnmarked } from '../collections/collectionRules';
 import { removeVerbEverywhere } from '../organizer/itemRules';
 import { createDownloadScheduler } from './downloadScheduler';
 import {
+  canRetry,
   completeJob,
   createJob,
   failAttempt,
+  isDownloaded,
   jobSchema,
   listDownloadedVerbIds,
+  restartJob,
   startAttempt,
 } from './jobRules';
 import { createVerbTransfer } from './verbTransfer';
@@ -67,6 +70,13 @@ export function createDownloadStore({ records, organizer, verbs, network, ...ser
     }
   }
 
+  // A request can fail before the system reports that the network is gone. Once it has reported
+  // that, it is not asked again, because Android can still answer with the network that it lost.
+  async function checkIsConnected() {
+    if (network.getState().isConnected) await network.refresh();
+    return network.getState().isConnected;
+  }
+
   async function runJob(queuedJob, signal) {
     const { verbId } = queuedJob;
     const job = startAttempt(queuedJob);
@@ -74,12 +84,10 @@ export function createDownloadStore({ records, organizer, verbs, network, ...ser
     try {
       const onProgress = (fraction) => setProgress(verbId, fraction);
       const byteCount = await transferVerb(verbId, { signal, onProgress });
-      await organizer.update((state) => markNewIfUnmarked(state, verbId));
+      if (!job.isRepair) await organizer.update((state) => markNewIfUnmarked(state, verbId));
       await saveJobs([completeJob(job, byteCount)]);
     } catch (error) {
-      // A request can fail before the system reports that the network is gone.
-      await network.refresh();
-      if (signal.aborted || !network.getState().isConnected) {
+      if (signal.aborted || !(await checkIsConnected())) {
         publishJob(queuedJob);
       } else {
         const failedJob = failAttempt(job, getErrorCode(error), Date.now());
@@ -90,26 +98,26 @@ export function createDownloadStore({ records, organizer, verbs, network, ...ser
     progress.setState((fractions) => omitKey(fractions, verbId), true);
   }
 
-  /** Queues each of `verbIds` that has no job, or whose job `shouldRestart`. */
-  function queueJobs(verbIds, shouldRestart) {
+  const getNextPosition = () =>
+    Math.max(-1, ...Object.values(getJobs()).map((job) => job.position)) + 1;
+
+  /** Queues each of `verbIds` whose job, undefined when it has none, passes `shouldQueue`. */
+  function queueJobs(verbIds, shouldQueue) {
     return runSerially(async () => {
       const jobs = getJobs();
-      const queuedIds = verbIds.filter((id) => !jobs[id] || shouldRestart(jobs[id]));
+      const queuedIds = removeDuplicates(verbIds.filter((verbId) => shouldQueue(jobs[verbId])));
       if (queuedIds.length === 0) return;
-      const nextPosition = Math.max(-1, ...Object.values(jobs).map((job) => job.position)) + 1;
+      const nextPosition = getNextPosition();
       await saveJobs(
-        removeDuplicates(queuedIds).map((verbId, index) =>
-          createJob(verbId, jobs[verbId]?.position ?? nextPosition + index),
+        queuedIds.map((verbId, index) =>
+          jobs[verbId] ? restartJob(jobs[verbId]) : createJob(verbId, nextPosition + index),
         ),
       );
       scheduler.scheduleJobs();
     });
   }
 
-  async function deleteStoredVerb(verbId) {
-    await verbs.saveVerb(verbId, null);
-    await fileStore.removeDirectory(verbId);
-  }
+  const listIdsWithoutJob = (verbIds) => verbIds.filter((verbId) => !getJobs()[verbId]);
 
   return {
     ...store,
@@ -126,35 +134,46 @@ export function createDownloadStore({ records, organizer, verbs, network, ...ser
     },
 
     /** Queues the verbs that have no job yet. */
-    enqueueMissing: (verbIds) => queueJobs(verbIds, () => false),
+    enqueueMissing: (verbIds) => queueJobs(verbIds, (job) => !job),
 
     /** Queues verbs at the learner's request, which also retries failed ones at once. */
-    enqueue: (verbIds) =>
-      queueJobs(verbIds, (job) => job.lastError !== null && job.state !== 'downloading'),
+    enqueue: (verbIds) => queueJobs(verbIds, (job) => !job || canRetry(job)),
 
-    /** Queues finished verbs again, to fetch only the files or text that they lack. */
+    /** Queues downloaded verbs again, to fetch only the files or text that they lack. */
     repair: (verbIds) =>
-      queueJobs(
-        verbIds.filter((verbId) => verbId in getJobs()),
-        (job) => job.state === 'done',
-      ),
+      queueJobs(verbIds, (job) => isDownloaded(job) && (job.state === 'done' || canRetry(job))),
 
-    /** Cancels or removes a download, and takes the verb out of all collections and playlists. */
+    /**
+     * Cancels or removes a download, and takes the verb out of all collections and playlists. What
+     * can be fetched again goes first, because on a full disk the later writes need its space. The
+     * job goes last, so that the next start repairs an interrupted removal.
+     */
     remove(verbId) {
       return scheduler.runWithJobStopped(verbId, async () => {
+        await verbs.removeMedia(verbId);
+        await verbs.saveVerb(verbId, null);
         await organizer.update((state) => removeVerbEverywhere(state, verbId));
         await runSerially(async () => {
           await records.writeRecords({ [JOB_PREFIX + verbId]: null });
           publishJobs(omitKey(getJobs(), verbId));
-          await deleteStoredVerb(verbId);
         });
       });
     },
 
-    /** Frees the text and files of those of `verbIds` that have no job. */
+    /** Gives a finished job to those of `verbIds`, whose text is stored, that lost theirs. */
+    recoverJobs(verbIds) {
+      return runSerially(async () => {
+        for (const verbId of listIdsWithoutJob(verbIds)) {
+          const byteCount = await fileStore.getDirectorySize(verbId);
+          await saveJobs([completeJob(createJob(verbId, getNextPosition()), byteCount)]);
+        }
+      });
+    },
+
+    /** Frees the files of those of `verbIds` that have no job. */
     removeOrphans(verbIds) {
       return runSerially(async () => {
-        for (const verbId of verbIds.filter((id) => !getJobs()[id])) await deleteStoredVerb(verbId);
+        for (const verbId of listIdsWithoutJob(verbIds)) await verbs.removeMedia(verbId);
       });
     },
 

@@ -6,15 +6,20 @@ const RETRY_DELAYS_MS = [5_000, 30_000, 300_000];
 
 export const MAX_ATTEMPTS = RETRY_DELAYS_MS.length;
 
-/** `attempts` counts retries, not the first request. `lastError` is an `AppError` code. */
+/**
+ * A job as it is stored, which is never in the "downloading" state. `attempts` counts retries, not
+ * the first request. `lastError` is an `AppError` code. `isRepair` marks a verb that was downloaded
+ * and is fetching what it lacks.
+ */
 export const jobSchema = z.object({
   verbId: verbIdSchema,
   position: z.number(),
-  state: z.enum(['queued', 'downloading', 'done', 'failed']),
+  state: z.enum(['queued', 'done', 'failed']),
   attempts: z.int().min(0),
   lastError: z.string().nullable(),
   nextAttemptAt: z.number().nullable(),
   byteCount: z.number(),
+  isRepair: z.boolean().default(false),
 });
 
 export function createJob(verbId, position) {
@@ -26,7 +31,30 @@ export function createJob(verbId, position) {
     lastError: null,
     nextAttemptAt: null,
     byteCount: 0,
+    isRepair: false,
   };
+}
+
+/** A verb stays downloaded during a repair and after a failed one. */
+export function isDownloaded(job) {
+  return job?.state === 'done' || job?.isRepair === true;
+}
+
+/** Whether `job` has failed or waits for an automatic retry. */
+export function canRetry(job) {
+  return job.lastError !== null && job.state !== 'downloading';
+}
+
+/** Returns `job` queued at once, with its attempts reset. */
+export function restartJob(job) {
+  const { verbId, position, byteCount } = job;
+  return { ...createJob(verbId, position), byteCount, isRepair: isDownloaded(job) };
+}
+
+/** Returns the time until `job` may run. A wait beyond any backoff means the clock was set back. */
+export function getWaitMs(job, nowMs) {
+  const waitMs = (job.nextAttemptAt ?? nowMs) - nowMs;
+  return waitMs > 0 && waitMs <= RETRY_DELAYS_MS.at(-1) ? waitMs : 0;
 }
 
 export function startAttempt(job) {
@@ -36,29 +64,34 @@ export function startAttempt(job) {
 }
 
 export function completeJob(job, byteCount) {
-  return { ...job, state: 'done', lastError: null, byteCount };
+  return { ...job, state: 'done', lastError: null, byteCount, isRepair: false };
 }
 
 /** Returns `job` waiting for its next retry, or failed after the last one. */
 export function failAttempt(job, errorCode, nowMs) {
-  const canRetry = job.attempts < MAX_ATTEMPTS;
+  const hasAttemptsLeft = job.attempts < MAX_ATTEMPTS;
   return {
     ...job,
-    state: canRetry ? 'queued' : 'failed',
+    state: hasAttemptsLeft ? 'queued' : 'failed',
     lastError: errorCode,
-    nextAttemptAt: canRetry ? nowMs + RETRY_DELAYS_MS[job.attempts] : null,
+    nextAttemptAt: hasAttemptsLeft ? nowMs + RETRY_DELAYS_MS[job.attempts] : null,
   };
 }
+
+const comparePositions = (first, second) => first.position - second.position;
 
 /** Returns the jobs that are in one of `states`, in the order in which they were requested. */
 export function listJobs(jobsByVerbId, states) {
   return Object.values(jobsByVerbId)
     .filter((job) => states.includes(job.state))
-    .sort((first, second) => first.position - second.position);
+    .sort(comparePositions);
 }
 
 export function listDownloadedVerbIds(jobsByVerbId) {
-  return listJobs(jobsByVerbId, ['done']).map((job) => job.verbId);
+  return Object.values(jobsByVerbId)
+    .filter(isDownloaded)
+    .sort(comparePositions)
+    .map((job) => job.verbId);
 }
 
 export function countJobs(jobsByVerbId, states) {

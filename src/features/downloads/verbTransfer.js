@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
 import { AppError, getErrorCode } from '../../utils/AppError';
+import { rejectOnAbort } from '../../utils/rejectOnAbort';
 import { getFileName, listMediaPaths } from '../verbs/verbMedia';
 
 export const MAX_CONNECTIONS = 6;
@@ -11,6 +12,8 @@ export const MAX_CONNECTIONS = 6;
  */
 export function createVerbTransfer({ contentClient, fileStore, verbs }) {
   const runWithConnection = pLimit(MAX_CONNECTIONS);
+  // Otherwise the files of whichever text arrives first would enter the pool first.
+  const runInCallOrder = pLimit(1);
 
   async function transferFile(verbId, mediaPath, signal) {
     let bytes;
@@ -28,31 +31,37 @@ export function createVerbTransfer({ contentClient, fileStore, verbs }) {
     }
   }
 
-  return async function transferVerb(verbId, { signal, onProgress }) {
-    const verb = await contentClient.getVerb(verbId, { signal });
-    const storedNames = new Set(await fileStore.listFiles(verbId));
+  async function transferMissingFiles(verb, { signal, onProgress }) {
+    const storedNames = new Set(await fileStore.listFiles(verb.id));
     const mediaPaths = listMediaPaths(verb);
     const missingPaths = mediaPaths.filter((path) => !storedNames.has(getFileName(path)));
+    const startedTransfers = [];
     let remainingCount = missingPaths.length;
-    let firstError = null;
+    let hasEnded = false;
 
-    // Every started transfer settles before this function does, so none writes after a removal.
     const transfers = missingPaths.map((mediaPath) =>
       runWithConnection(async () => {
-        if (firstError || signal.aborted) return;
-        try {
-          await transferFile(verbId, mediaPath, signal);
-          remainingCount -= 1;
-          onProgress(1 - remainingCount / mediaPaths.length);
-        } catch (error) {
-          firstError ??= error;
-        }
+        if (hasEnded || signal.aborted) return;
+        const transfer = transferFile(verb.id, mediaPath, signal);
+        startedTransfers.push(transfer);
+        await transfer;
+        remainingCount -= 1;
+        if (!hasEnded) onProgress(1 - remainingCount / mediaPaths.length);
       }),
     );
-    await Promise.all(transfers);
-    if (signal.aborted) throw new Error(`Download of "${verbId}" was cancelled`);
-    if (firstError) throw firstError;
+    try {
+      await rejectOnAbort(Promise.all(transfers), signal);
+    } finally {
+      hasEnded = true;
+      // No file may be written after a removal. Transfers still in the queue do nothing.
+      await Promise.allSettled(startedTransfers);
+    }
+  }
 
+  return async function transferVerb(verbId, { signal, onProgress }) {
+    const request = runInCallOrder(() => contentClient.getVerb(verbId, { signal }));
+    const verb = await rejectOnAbort(request, signal);
+    await transferMissingFiles(verb, { signal, onProgress });
     await verbs.saveVerb(verbId, verb);
     return fileStore.getDirectorySize(verbId);
   };

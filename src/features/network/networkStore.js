@@ -2,8 +2,10 @@ import { createStore } from 'zustand/vanilla';
 
 export function createNetworkStore({ networkMonitor }) {
   const store = createStore(() => ({ isConnected: true }));
+  let reportCount = 0;
 
   function setIsConnected(isConnected) {
+    reportCount += 1;
     if (isConnected !== store.getState().isConnected) store.setState({ isConnected });
   }
 
@@ -12,7 +14,10 @@ export function createNetworkStore({ networkMonitor }) {
 
     /** When the system gives no answer, requests are allowed to find out. */
     async refresh() {
-      setIsConnected(await networkMonitor.checkConnection().catch(() => true));
+      const previousReportCount = reportCount;
+      const isConnected = await networkMonitor.checkConnection().catch(() => true);
+      // A change reported during the check is more recent than its result.
+      if (reportCount === previousReportCount) setIsConnected(isConnected);
     },
 
     /** Follows the system's changes and returns a function that stops doing so. */

@@ -7,8 +7,11 @@ import { parseName } from './names';
 // groups }`, each a map by id, and `kind` is one of those keys. A rule returns new state and keeps
 // the identity of the items that it does not change, because the store writes only changed items.
 
+/** Undo can give two items one position. The id then decides, so that a restart keeps the order. */
 export function sortItems(itemsById) {
-  return Object.values(itemsById).sort((first, second) => first.position - second.position);
+  return Object.values(itemsById).sort(
+    (first, second) => first.position - second.position || (first.id < second.id ? -1 : 1),
+  );
 }
 
 export function getItem(state, kind, id) {

@@ -1,3 +1,4 @@
+import { insertItem } from '../../utils/arrays';
 import { addToCollection, findMark } from '../collections/collectionRules';
 import {
   appendVerbs,
@@ -19,7 +20,8 @@ export function addVerbs(state, kind, id, verbIds) {
 
 export function restoreVerb(state, previousState, kind, id, verbId) {
   const index = previousState[kind][id].verbIds.indexOf(verbId);
-  return reorderVerb(addVerbs(state, kind, id, [verbId]), kind, id, verbId, index);
+  const nextState = addVerbs(state, kind, id, [verbId]);
+  return index === -1 ? nextState : reorderVerb(nextState, kind, id, verbId, index);
 }
 
 /** A verb that had no mark goes to New, where its download would have put it. */
@@ -31,10 +33,13 @@ export function restoreMark(state, previousState, verbId) {
 }
 
 export function restoreItem(state, previousState, kind, id) {
+  if (state[kind][id]) return state;
+
   let nextState = createItem(state, kind, previousState[kind][id]);
   for (const group of Object.values(state.groups)) {
-    if (previousState.groups[group.id]?.collectionIds.includes(id)) {
-      const collectionIds = [...group.collectionIds, id];
+    const index = previousState.groups[group.id]?.collectionIds.indexOf(id) ?? -1;
+    if (index !== -1) {
+      const collectionIds = insertItem(group.collectionIds, id, index);
       nextState = updateItem(nextState, 'groups', group.id, { collectionIds });
     }
   }

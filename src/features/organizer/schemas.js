@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { verbIdSchema } from '../../services/contentSchemas';
+import { createIdSchema } from '../../utils/createIdSchema';
 import { customSelectionShape, PRESET_IDS } from '../conjugation/presets';
 
 export const EXAMPLE_COUNTS = [0, 1, 2, 3];
@@ -16,7 +17,7 @@ export const collectionSettingsSchema = z.object({
   ...customSelectionShape,
 });
 
-const itemIdSchema = z.string().regex(/^[a-z0-9-]{1,64}$/);
+export const itemIdSchema = createIdSchema(/^[a-z0-9-]{1,64}$/);
 const itemSchema = z.object({ id: itemIdSchema, name: z.string().min(1), position: z.number() });
 
 /** The three kinds of item that the organizer holds, by their key in its state. */

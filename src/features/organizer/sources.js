@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import { removeDuplicates } from '../../utils/arrays';
 import { sortItems } from './itemRules';
+import { itemIdSchema } from './schemas';
 
 /** A source names a set of verbs: all downloaded ones, or one item of the organizer. */
 export const sourceSchema = z.union([
   z.object({ kind: z.literal('all') }),
-  z.object({ kind: z.enum(['collections', 'playlists', 'groups']), id: z.string() }),
+  z.object({ kind: z.enum(['collections', 'playlists', 'groups']), id: itemIdSchema }),
 ]);
 
 export const ALL_VERBS_SOURCE = { kind: 'all' };

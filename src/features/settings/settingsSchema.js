@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { verbIdSchema } from '../../services/contentSchemas';
 import { customSelectionShape, PRESET_IDS } from '../conjugation/presets';
 import { ALL_VERBS_SOURCE, sourceSchema } from '../organizer/sources';
 import { FALLBACK_LANGUAGE, LANGUAGES } from './languages';
@@ -28,7 +29,7 @@ export const settingsSchema = z.object({
   dailyNewLimit: z.literal(DAILY_NEW_LIMITS).catch(10),
   cardSize: z.enum(CARD_SIZES).catch('medium'),
   conjugationMode: z.enum(CONJUGATION_MODES).catch('tense'),
-  homeVerbId: z.string().nullable().catch(null),
+  homeVerbId: verbIdSchema.nullable().catch(null),
   homePresetId: z.enum(PRESET_IDS).nullable().catch(null),
   homeSource: sourceSchema.catch(ALL_VERBS_SOURCE),
 });

@@ -1,5 +1,19 @@
+import { z } from 'zod';
+
+import { removeDuplicates } from '../../utils/arrays';
+import { parseJson } from '../../utils/parseJson';
+
 const COMMIT_KEY = 'journal';
 const STAGED_PREFIX = 'journal/';
+
+const commitSchema = z.object({
+  writtenKeys: z.array(z.string()),
+  removedKeys: z.array(z.string()),
+});
+const EMPTY_COMMIT = { writtenKeys: [], removedKeys: [] };
+
+const getStagedKey = (key) => STAGED_PREFIX + key;
+const isJournalKey = (key) => key === COMMIT_KEY || key.startsWith(STAGED_PREFIX);
 
 /**
  * Makes a write of several keys atomic, which AsyncStorage does not do on iOS. Values are staged
@@ -7,13 +21,16 @@ const STAGED_PREFIX = 'journal/';
  * moment its commit marker is stored. Calls must not overlap.
  */
 export function createJournal(keyValueStore) {
+  // The commit that is not yet copied to its keys, and the `stagedKeys` to remove afterwards.
   let pendingCommit = null;
+
+  const isPendingWrite = (key) => pendingCommit?.writtenKeys.includes(key);
+  const isPendingRemoval = (key) => pendingCommit?.removedKeys.includes(key);
 
   async function applyPendingCommit() {
     if (!pendingCommit) return;
-    const { writtenKeys, removedKeys } = pendingCommit;
-    const stagedKeys = writtenKeys.map((key) => STAGED_PREFIX + key);
-    const values = await keyValueStore.getValues(stagedKeys);
+    const { writtenKeys, removedKeys, stagedKeys } = pendingCommit;
+    const values = await keyValueStore.getValues(writtenKeys.map(getStagedKey));
     const entries = writtenKeys.map((key, index) => [key, values[index]]);
     await keyValueStore.setValues(entries.filter(([, value]) => value !== null));
     await keyValueStore.removeValues(removedKeys);
@@ -22,32 +39,60 @@ export function createJournal(keyValueStore) {
     await keyValueStore.removeValues(stagedKeys);
   }
 
-  return {
-    applyPendingCommit,
+  /** Never rejects: the commit is durable already, and the next write applies it again. */
+  const tryApplyPendingCommit = () => applyPendingCommit().catch(() => {});
 
-    async commitChanges(entries, removedKeys) {
-      const commit = { writtenKeys: entries.map(([key]) => key), removedKeys };
-      await keyValueStore.setValues(entries.map(([key, value]) => [STAGED_PREFIX + key, value]));
-      await keyValueStore.setValues([[COMMIT_KEY, JSON.stringify(commit)]]);
-      pendingCommit = commit;
+  async function commitChanges(entries, removedKeys) {
+    const commit = { writtenKeys: entries.map(([key]) => key), removedKeys };
+    const stagedKeys = commit.writtenKeys.map(getStagedKey);
+    // iOS can persist a rejected value later, so after a failure the marker must be removed too.
+    pendingCommit = { ...EMPTY_COMMIT, stagedKeys };
+    await keyValueStore.setValues(entries.map(([key, value]) => [getStagedKey(key), value]));
+    await keyValueStore.setValues([[COMMIT_KEY, JSON.stringify(commit)]]);
+    pendingCommit = { ...commit, stagedKeys };
+  }
+
+  return {
+    tryApplyPendingCommit,
+
+    /** Reads through a pending commit, so that a full disk does not prevent reading. */
+    async getValues(keys) {
+      const values = await keyValueStore.getValues(
+        keys.map((key) => (isPendingWrite(key) ? getStagedKey(key) : key)),
+      );
+      return keys.map((key, index) => (isPendingRemoval(key) ? null : values[index]));
+    },
+
+    /** Stores `entries` and removes `removedKeys`: all of them or none. */
+    async writeChanges(entries, removedKeys) {
+      const isSingleKey = entries.length + removedKeys.length === 1;
+      if (isSingleKey && entries.length === 0 && !isPendingWrite(removedKeys[0])) {
+        // A removal goes first, because it can free the space that the pending commit needs.
+        await keyValueStore.removeValues(removedKeys);
+        return;
+      }
+      await applyPendingCommit();
+      if (!isSingleKey) await commitChanges(entries, removedKeys);
+      else if (entries.length === 1) await keyValueStore.setValues(entries);
+      else await keyValueStore.removeValues(removedKeys);
     },
 
     /** Completes or discards an interrupted write, and resolves to the keys stored afterwards. */
     async recoverKeys() {
       const keys = await keyValueStore.listKeys();
-      const journalKeys = keys.filter((key) => key.startsWith(COMMIT_KEY));
-      if (journalKeys.length === 0) return keys;
+      if (!keys.some(isJournalKey)) return keys;
 
       const [marker] = await keyValueStore.getValues([COMMIT_KEY]);
-      try {
-        pendingCommit = JSON.parse(marker);
-      } catch {
-        // An incomplete marker means that the write was never confirmed.
-        pendingCommit = null;
-      }
-      await applyPendingCommit();
-      await keyValueStore.removeValues(journalKeys);
-      return keyValueStore.listKeys();
+      // An absent or invalid marker means that the write was never confirmed.
+      const commit = parseJson(marker, commitSchema) ?? EMPTY_COMMIT;
+      pendingCommit = {
+        ...commit,
+        stagedKeys: keys.filter((key) => key.startsWith(STAGED_PREFIX)),
+      };
+      await tryApplyPendingCommit();
+      return removeDuplicates([...keys, ...commit.writtenKeys]).filter(
+        (key) => !isJournalKey(key) && !commit.removedKeys.includes(key),
+      );
     },
   };
 }

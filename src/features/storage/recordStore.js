@@ -4,21 +4,14 @@ import { createStore } from 'zustand/vanilla';
 
 import { AppError } from '../../utils/AppError';
 import { splitIntoChunks } from '../../utils/arrays';
+import { parseJson } from '../../utils/parseJson';
 import { createJournal } from './journal';
 
 export const FORMAT_VERSION = 1;
 export const QUARANTINE_PREFIX = 'quarantine/';
 
 const READ_BATCH_SIZE = 100;
-const envelopeSchema = z.object({ version: z.int().min(1), data: z.unknown() });
-
-function parseEnvelope(text) {
-  try {
-    return envelopeSchema.parse(JSON.parse(text));
-  } catch {
-    return null;
-  }
-}
+const envelopeSchema = z.object({ version: z.int().min(1), data: z.unknown().optional() });
 
 function serializeRecord(data) {
   return JSON.stringify({ version: FORMAT_VERSION, data });
@@ -33,6 +26,8 @@ export function createRecordStore(keyValueStore) {
   const store = createStore(() => ({ hasNewerFormat: false, quarantinedCount: 0 }));
   const journal = createJournal(keyValueStore);
   const runSerially = pLimit(1);
+  // Corrupt records that are still at their own key, because there was no space for a copy.
+  const corruptTextsByKey = new Map();
   let storedKeys = new Set();
 
   function runOperation(operation) {
@@ -41,7 +36,6 @@ export function createRecordStore(keyValueStore) {
         throw new AppError('newerFormat', `Stored format is newer than ${FORMAT_VERSION}`);
       }
       try {
-        await journal.applyPendingCommit();
         return await operation();
       } catch (cause) {
         if (cause instanceof AppError) throw cause;
@@ -50,16 +44,25 @@ export function createRecordStore(keyValueStore) {
     });
   }
 
+  async function moveToQuarantine(key) {
+    const quarantineKey = `${QUARANTINE_PREFIX}${Date.now()}/${key}`;
+    await journal.writeChanges([[quarantineKey, corruptTextsByKey.get(key)]], []);
+    await journal.writeChanges([], [key]);
+    corruptTextsByKey.delete(key);
+  }
+
   async function quarantineRecord(key, text) {
-    await keyValueStore.setValues([[`${QUARANTINE_PREFIX}${Date.now()}/${key}`, text]]);
-    await keyValueStore.removeValues([key]);
+    if (corruptTextsByKey.has(key)) return;
+    corruptTextsByKey.set(key, text);
     storedKeys.delete(key);
     store.setState((state) => ({ quarantinedCount: state.quarantinedCount + 1 }));
+    // The other records must load on a full disk too. A write to `key` repeats the move.
+    await moveToQuarantine(key).catch(() => {});
   }
 
   async function readBatch(keys, schema) {
-    const texts = await keyValueStore.getValues(keys);
-    const envelopes = texts.map((text) => (text === null ? null : parseEnvelope(text)));
+    const texts = await journal.getValues(keys);
+    const envelopes = texts.map((text) => parseJson(text, envelopeSchema));
     if (envelopes.some((envelope) => envelope?.version > FORMAT_VERSION)) {
       store.setState({ hasNewerFormat: true });
       throw new AppError('newerFormat', `One of [${keys}] is newer than format ${FORMAT_VERSION}`);
@@ -105,24 +108,23 @@ export function createRecordStore(keyValueStore) {
     /** Stores all of `recordsByKey` or none of it. A null record removes its key. */
     async writeRecords(recordsByKey) {
       const keys = Object.keys(recordsByKey);
+      if (keys.length === 0) return;
       const removedKeys = keys.filter((key) => recordsByKey[key] === null);
       const entries = keys
         .filter((key) => recordsByKey[key] !== null)
         .map((key) => [key, serializeRecord(recordsByKey[key])]);
 
-      await runOperation(async () => {
-        if (keys.length > 1) {
-          await journal.commitChanges(entries, removedKeys);
-        } else if (entries.length === 1) {
-          await keyValueStore.setValues(entries);
-        } else if (removedKeys.length === 1) {
-          await keyValueStore.removeValues(removedKeys);
+      const write = runOperation(async () => {
+        for (const key of keys) {
+          if (corruptTextsByKey.has(key)) await moveToQuarantine(key);
         }
+        await journal.writeChanges(entries, removedKeys);
         entries.forEach(([key]) => storedKeys.add(key));
         removedKeys.forEach((key) => storedKeys.delete(key));
       });
-      // The commit is durable already. If applying it fails, the next operation repeats it.
-      runSerially(journal.applyPendingCommit).catch(() => {});
+      // Not awaited: the write is durable before its staged values are copied.
+      runOperation(journal.tryApplyPendingCommit).catch(() => {});
+      await write;
     },
   };
 }

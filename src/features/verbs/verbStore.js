@@ -63,6 +63,11 @@ export function createVerbStore({ records, fileStore, contentClient }) {
       invalidateVerb(verbId);
     },
 
+    async removeMedia(verbId) {
+      await fileStore.removeDirectory(verbId);
+      invalidateVerb(verbId);
+    },
+
     listStoredVerbIds: () =>
       records.listKeys(VERB_PREFIX).map((key) => key.slice(VERB_PREFIX.length)),
 
