@@ -32,7 +32,16 @@ async function startContentSource() {
   return { environment: { EXPO_PUBLIC_CONTENT_PORT: port }, close };
 }
 
-const { environment, close } = await startContentSource();
+function exitWithError(error) {
+  console.error(
+    error.code === 'EADDRINUSE'
+      ? `Port ${error.port} is in use. Free it, or choose another: PORT=${error.port + 1} npm run dev`
+      : error.message,
+  );
+  process.exit(1);
+}
+
+const { environment, close } = await startContentSource().catch(exitWithError);
 const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
 // Expo keeps the terminal, for its QR code and keys. --offline needs no Expo account.
 const expo = spawn(process.execPath, [expoCliPath, 'start', '--offline'], {

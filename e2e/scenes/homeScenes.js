@@ -6,9 +6,10 @@ import {
 import { serializeRecord } from '../support/storage.js';
 import * as steps from './steps.js';
 
+// Only the record store reads with `get`; the preview's file store must still open.
 function failStorageReads({ page }) {
   return page.addInitScript(() => {
-    IDBObjectStore.prototype.getAllKeys = () => {
+    IDBObjectStore.prototype.get = () => {
       throw new DOMException('Simulated read failure', 'UnknownError');
     };
   });

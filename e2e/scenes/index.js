@@ -2,6 +2,7 @@ import { HOME_SCENES } from './homeScenes.js';
 import { LIBRARY_SCENES } from './libraryScenes.js';
 import { ORGANIZER_SCENES } from './organizerScenes.js';
 import { PLAYER_SCENES } from './playerScenes.js';
+import { PRACTICE_SCENES } from './practiceScenes.js';
 import { SETTINGS_SCENES } from './settingsScenes.js';
 import { STUDY_SCENES } from './studyScenes.js';
 
@@ -14,6 +15,7 @@ export const SCENES = {
   ...LIBRARY_SCENES,
   ...STUDY_SCENES,
   ...PLAYER_SCENES,
+  ...PRACTICE_SCENES,
   ...ORGANIZER_SCENES,
   ...SETTINGS_SCENES,
 };

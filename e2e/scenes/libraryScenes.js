@@ -1,8 +1,6 @@
-import { CATALOGUE_DATE } from '../support/environment.js';
 import { createJobRecord, FAILED_JOB_RECORD } from '../support/sampleRecords.js';
 import * as steps from './steps.js';
 
-const setClockToCatalogueDate = ({ page }) => page.clock.setSystemTime(`${CATALOGUE_DATE}T12:00`);
 const selectVerbs = [
   steps.openLibrary,
   steps.tapButton('library.select'),
@@ -18,7 +16,7 @@ export const LIBRARY_SCENES = {
     steps: [steps.openLibrary, steps.tapRadio('library.filters.reflexive')],
   },
   'library-new-verbs': {
-    prepare: setClockToCatalogueDate,
+    prepare: steps.setClockToCatalogueDate,
     steps: [steps.openLibrary, steps.tapButton('library.newThisWeek', { count: 5 })],
   },
   'library-no-results': {

@@ -1,3 +1,5 @@
+import { CATALOGUE_DATE } from '../support/sampleRecords.js';
+
 // A step is a function of the app driver. A scene runs its steps in order.
 
 export const tapButton = (messageKey, values) => (app) => app.tapButton(messageKey, values);
@@ -24,6 +26,8 @@ export const scrollToHeading = (messageKey) => (app) =>
     .evaluate((heading) => heading.scrollIntoView({ block: 'start' }));
 
 export const setOffline = (app) => app.setOffline();
+export const setClockToCatalogueDate = (app) =>
+  app.page.clock.setSystemTime(`${CATALOGUE_DATE}T12:00`);
 export const loopAudio = (app) => app.loopAudio();
 
 /** Leaves the requests that match `urlPattern` unanswered. */

@@ -5,6 +5,18 @@ import { chromium } from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// The first two load the address bar's own pages for every context, which slows each scene.
+// This list replaces Playwright's, so it repeats the features that use the network.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 function findExecutable() {
   const candidatePaths = process.env.PATH.split(path.delimiter).flatMap((directory) =>
     EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
@@ -22,6 +34,7 @@ export function launchChromium() {
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      `--disable-features=${DISABLED_FEATURES}`,
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',

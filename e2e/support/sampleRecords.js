@@ -1,3 +1,8 @@
+import { DateTime } from 'luxon';
+
+/** Fixed, so that verbs scheduled for later do not change the results. */
+export const CATALOGUE_DATE = '2027-01-10';
+
 export const DOWNLOADED_VERB_IDS = ['tener', 'hablar', 'pensar', 'arrepentirse', 'llover'];
 
 /** Names of the maximum length, 40 characters. The group's has no space at which to wrap. */
@@ -72,4 +77,32 @@ export function createPlayerRecord(tenseId, verbIds, options) {
       },
     },
   };
+}
+
+function addDays(dayCount) {
+  return DateTime.fromISO(CATALOGUE_DATE).plus({ days: dayCount }).toISODate();
+}
+
+function createCard(correctCount, dueDayCount) {
+  const dates = { reviewDate: addDays(-2), dueDate: addDays(dueDayCount) };
+  const schedule = { ...dates, stability: 3, difficulty: 5 };
+  return { answerCount: 10, correctCount, schedule, missWeights: {} };
+}
+
+/** Returns a history with a four-day streak on `CATALOGUE_DATE`; the imperfect is not due then. */
+export function createPracticeRecords() {
+  const dayEntries = [0, 1, 2, 3, 5, 6, 8].map((age) => {
+    const date = addDays(-age);
+    const totals = { answerCount: 12 + age * 4, correctCount: 9 + age * 3, newCount: 0 };
+    return [`practice/day/${date}`, { date, ...totals }];
+  });
+  const verbEntries = DOWNLOADED_VERB_IDS.map((verbId, index) => {
+    const cards = {
+      present: createCard(10 - index, 0),
+      future: createCard(5 + index, 0),
+      imperfect: createCard(3 + index, 3),
+    };
+    return [`practice/verb/${verbId}`, { verbId, cards, defectiveTenses: {} }];
+  });
+  return Object.fromEntries([...dayEntries, ...verbEntries]);
 }
