@@ -3,7 +3,7 @@ rank: 306
 publishedAt: 2026-12-14
 image: [identification-card, deciduous-tree]
 english: [have the surname, has the surname, had the surname, had the surname, having the surname]
-omitTenses: [presentProgressive, imperfectProgressive, imperative, negativeImperative]
+omitTenses: [presentProgressive, imperfectProgressive]
 meanings:
   en: [to have the surname]
   bg: [нося фамилията]

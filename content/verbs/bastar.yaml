@@ -3,7 +3,8 @@ rank: 280
 publishedAt: 2026-12-14
 image: [ok-hand, glass-of-milk]
 english: [be enough, is enough, was enough, been enough, being enough]
-omitTenses: [presentProgressive, imperfectProgressive, imperative, negativeImperative]
+englishSubject: it
+omitTenses: [presentProgressive, imperfectProgressive]
 meanings:
   en: [to be enough, to suffice]
   bg: [достатъчен съм, стигам]

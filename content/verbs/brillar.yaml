@@ -3,6 +3,7 @@ rank: 574
 publishedAt: 2026-12-14
 image: [sun-with-face, sparkles]
 english: [shine, shines, shone, shone, shining]
+englishSubject: it
 meanings:
   en: [to shine, to sparkle]
   bg: [блестя, светя]

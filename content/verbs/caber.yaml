@@ -3,7 +3,7 @@ rank: 404
 publishedAt: 2026-12-14
 image: [package, cat]
 english: [fit, fits, fitted, fitted, fitting]
-omitTenses: [presentProgressive, imperfectProgressive, imperative, negativeImperative]
+omitTenses: [presentProgressive, imperfectProgressive]
 meanings:
   en: [to fit (into a space)]
   bg: [побирам се, събирам се]

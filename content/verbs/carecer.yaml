@@ -3,7 +3,7 @@ rank: 563
 publishedAt: 2027-05-03
 image: [empty-nest, cross-mark]
 english: [lack, lacks, lacked, lacked, lacking]
-omitTenses: [presentProgressive, imperfectProgressive, imperative, negativeImperative]
+omitTenses: [presentProgressive, imperfectProgressive]
 meanings:
   en: [to lack]
   bg: [нямам, лишен съм от]

@@ -3,6 +3,7 @@ rank: 296
 publishedAt: 2026-12-14
 image: [jar, blueberries]
 english: [contain, contains, contained, contained, containing]
+englishSubject: it
 meanings:
   en: [to contain, to hold back]
   bg: [съдържам, сдържам]

@@ -3,7 +3,7 @@ rank: 241
 publishedAt: 2026-12-14
 image: [label, euro-banknote]
 english: [cost, costs, cost, cost, costing]
-kind: thirdPerson
+englishSubject: it
 meanings:
   en: [to cost, to be difficult]
   bg: [струвам, затруднявам]

@@ -4,7 +4,7 @@ publishedAt: 2026-12-14
 image: [clipboard, red-exclamation-mark]
 english: [have to, has to, had to, had to, having to]
 englishByTense: { present: must, conditional: should, conditionalPerfect: should have }
-omitTenses: [presentProgressive, imperfectProgressive, imperative, negativeImperative]
+omitTenses: [presentProgressive, imperfectProgressive]
 note:
   en: Deber + infinitive expresses obligation, and deber de + infinitive expresses probability. With a noun, deber means “to owe”.
   bg: Deber + инфинитив изразява задължение, а deber de + инфинитив изразява вероятност. Със съществително deber означава „дължа“.

@@ -3,6 +3,7 @@ rank: 423
 publishedAt: 2027-02-01
 image: [low-battery, down-right-arrow]
 english: [decrease, decreases, decreased, decreased, decreasing]
+englishSubject: it
 meanings:
   en: [to decrease, to reduce]
   bg: [намалявам]

@@ -3,7 +3,7 @@ rank: 384
 publishedAt: 2026-12-14
 image: [hourglass-not-done, battery]
 english: [last, lasts, lasted, lasted, lasting]
-omitTenses: [imperative, negativeImperative]
+englishSubject: it
 meanings:
   en: [to last]
   bg: [трая, продължавам, издържам]

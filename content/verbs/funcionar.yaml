@@ -3,6 +3,7 @@ rank: 109
 publishedAt: 2026-12-14
 image: [gear, thumbs-up]
 english: [function, functions, functioned, functioned, functioning]
+englishSubject: it
 meanings:
   en: [to work (of a machine or a plan), to function]
   bg: [функционирам, работя (за уред)]

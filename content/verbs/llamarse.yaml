@@ -3,7 +3,7 @@ rank: 42
 publishedAt: 2026-12-14
 image: [waving-hand, identification-card]
 english: [be called, is called, was called, been called, being called]
-omitTenses: [presentProgressive, imperfectProgressive, imperative, negativeImperative]
+omitTenses: [presentProgressive, imperfectProgressive]
 meanings:
   en: [to be called, to be named]
   bg: [казвам се, наричам се]

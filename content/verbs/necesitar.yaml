@@ -3,7 +3,6 @@ rank: 40
 publishedAt: 2026-12-14
 image: [pleading-face, electric-plug]
 english: [need, needs, needed, needed, needing]
-omitTenses: [imperative, negativeImperative]
 meanings:
   en: [to need]
   bg: [нуждая се, имам нужда]

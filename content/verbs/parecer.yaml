@@ -3,7 +3,6 @@ rank: 28
 publishedAt: 2026-12-14
 image: [cloud, ewe]
 english: [seem, seems, seemed, seemed, seeming]
-omitTenses: [imperative]
 meanings:
   en: [to seem, to look like]
   bg: [изглеждам, струвам се]

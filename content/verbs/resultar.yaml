@@ -3,7 +3,7 @@ rank: 102
 publishedAt: 2026-12-14
 image: [heavy-equals-sign, test-tube]
 english: [turn out, turns out, turned out, turned out, turning out]
-omitTenses: [imperative, negativeImperative]
+englishSubject: it
 meanings:
   en: [to turn out, to prove to be, to seem]
   bg: [оказвам се, струвам се]

@@ -3,7 +3,8 @@ rank: 100
 publishedAt: 2026-12-14
 image: [open-book, heavy-equals-sign]
 english: [mean, means, meant, meant, meaning]
-omitTenses: [presentProgressive, imperfectProgressive, imperative, negativeImperative]
+englishSubject: it
+omitTenses: [presentProgressive, imperfectProgressive]
 meanings:
   en: [to mean, to signify]
   bg: [означавам, знача]

@@ -3,6 +3,7 @@ rank: 245
 publishedAt: 2026-12-14
 image: [bell, musical-note]
 english: [sound, sounds, sounded, sounded, sounding]
+englishSubject: it
 meanings:
   en: [to sound, to ring, to seem familiar]
   bg: [звуча, звъня, струвам се познат]

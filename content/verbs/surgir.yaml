@@ -3,6 +3,7 @@ rank: 291
 publishedAt: 2026-12-14
 image: [hatching-chick, light-bulb]
 english: [emerge, emerges, emerged, emerged, emerging]
+englishSubject: it
 meanings:
   en: [to emerge, to arise, to come up]
   bg: [възниквам, изниквам]

@@ -3,7 +3,8 @@ rank: 106
 publishedAt: 2026-12-14
 image: [gem-stone, label]
 english: [be worth, is worth, was worth, been worth, being worth]
-omitTenses: [presentProgressive, imperfectProgressive, imperative, negativeImperative]
+englishSubject: it
+omitTenses: [presentProgressive, imperfectProgressive]
 meanings:
   en: [to be worth, to cost, to be valid]
   bg: [струвам, важа]

@@ -9,10 +9,11 @@ const SUBJECT_PRONOUNS = {
   ellos: 'ellos',
 };
 
-const KINDS_WITHOUT_PRONOUN = ['impersonal', 'thirdPerson'];
+const THIRD_PERSONS = ['el', 'ellos'];
 
-/** Returns a form as it is recited: "yo hablo", but "habla" as a command and "llueve". */
+/** Returns a form as it is recited: "yo hablo", but "habla" as a command, "llueve" and "gusta". */
 export function getSpokenText({ tenseId, person, text }, kind = null) {
-  const hasPronoun = !isCommandTense(tenseId) && !KINDS_WITHOUT_PRONOUN.includes(kind);
+  const hasThingSubject = kind !== null && THIRD_PERSONS.includes(person);
+  const hasPronoun = !isCommandTense(tenseId) && !hasThingSubject;
   return hasPronoun ? `${SUBJECT_PRONOUNS[person]} ${text}` : text;
 }

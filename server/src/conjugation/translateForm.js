@@ -90,12 +90,14 @@ function translateCommand(base, { tenseId, person }) {
 }
 
 /** Returns the English of one cell, from the verb's principal parts: "he slept", "don't get up". */
-export function translateForm({ english, englishByTense = {}, kind = null }, { tenseId, person }) {
+export function translateForm(verb, { tenseId, person }) {
+  const { english, englishByTense = {}, englishSubject, kind } = verb;
   const override = englishByTense[tenseId];
   if (isCommandTense(tenseId)) return translateCommand(override ?? english[0], { tenseId, person });
 
   // Every special kind of verb usually has a thing as its subject: it rains, it hurts.
-  const pronoun = kind && person === 'el' ? 'it' : SUBJECT_BY_PERSON[person];
+  const hasThingSubject = Boolean(kind) || englishSubject === 'it';
+  const pronoun = hasThingSubject && person === 'el' ? 'it' : SUBJECT_BY_PERSON[person];
   const subject = SUBJECTS[pronoun];
   const predicate = override ?? buildPredicate(tenseId, english, subject);
   return `${CONJUNCTIONS[tenseId] ?? ''}${pronoun} ${replaceImpersonalPronouns(predicate, subject)}`;

@@ -43,6 +43,12 @@ const cases = [
   [washOneself, 'imperative', 'ellos', 'wash yourselves'],
   [combHair, 'preterite', 'ellos', 'they combed their hair'],
   [rain, 'presentProgressive', 'el', 'it is raining'],
+  [
+    { english: ['cost', 'costs', 'cost', 'cost', 'costing'], englishSubject: 'it' },
+    'present',
+    'el',
+    'it costs',
+  ],
 ];
 for (const [verb, tenseId, person, expected] of cases) {
   test(`${tenseId} ${person} is "${expected}"`, () => {

@@ -67,6 +67,7 @@ export const verbSchema = z
     image: z.array(imageSpecifierSchema).min(1).max(2),
     english: englishSchema,
     englishByTense: z.partialRecord(tenseIdSchema, latinTextSchema).default({}),
+    englishSubject: z.enum(['he', 'it']).default('he'),
     kind: z.enum(Object.keys(PERSONS_BY_KIND)).nullable().default(null),
     omitTenses: z.array(tenseIdSchema).default([]),
     note: noteSchema.nullable().default(null),
