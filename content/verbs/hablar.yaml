@@ -1,7 +1,7 @@
 infinitive: hablar
 rank: 20
 publishedAt: 2026-12-14
-image: [speaking-head, left-speech-bubble]
+image: [grinning-face, speech-balloon]
 english: [speak, speaks, spoke, spoken, speaking]
 meanings:
   en: [to speak, to talk]

@@ -1,7 +1,7 @@
 infinitive: ser
 rank: 1
 publishedAt: 2026-12-14
-image: [bust-in-silhouette, identification-card]
+image: [woman-health-worker, identification-card]
 english: [be, is, was, been, being]
 note:
   en: Ser says who or what someone or something is, where they are from and what time it is. For states and for the location of people and things, use estar.

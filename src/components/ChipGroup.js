@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useColors } from '../theme/themes';
@@ -5,13 +6,13 @@ import { RADIUS, SCREEN_MARGIN } from '../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function Chip({ label, isSelected, role = 'radio', onPress }) {
+export function Chip({ label, isSelected, role = 'radio', ...props }) {
   const colors = useColors();
   const colorStyle = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
     : { backgroundColor: colors.rowBackground, borderColor: colors.outline };
   return (
-    <Touchable role={role} aria-label={label} aria-checked={isSelected} onPress={onPress}>
+    <Touchable role={role} aria-label={label} aria-checked={isSelected} {...props}>
       <View style={[styles.chip, colorStyle]}>
         <Text variant="caption" color={isSelected ? 'onPrimary' : 'text'} isCentered>
           {label}
@@ -26,6 +27,13 @@ export function Chip({ label, isSelected, role = 'radio', onPress }) {
  * line that runs to the edges of its padded parent.
  */
 export function ChipGroup({ label, options, value, onChange, isScrollable }) {
+  const scroller = useRef(null);
+  // The last chip starts out of view on a narrow screen, where its selection would not be seen.
+  const isLastSelected = options.at(-1).value === value;
+  useEffect(() => {
+    if (isLastSelected) scroller.current?.scrollToEnd();
+  }, [isLastSelected]);
+
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.row, !isScrollable && styles.wrap]}>
       {options.map((option) => (
@@ -41,7 +49,11 @@ export function ChipGroup({ label, options, value, onChange, isScrollable }) {
   if (!isScrollable) return chips;
   return (
     <ScrollView
+      ref={scroller}
       horizontal
+      onContentSizeChange={() =>
+        isLastSelected && scroller.current.scrollToEnd({ animated: false })
+      }
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}

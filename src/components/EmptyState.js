@@ -22,9 +22,10 @@ const ILLUSTRATIONS = {
 };
 
 /** An illustrated card that says why there is nothing to show. Its children are its buttons. */
-export function EmptyCard({ illustration, title, message, children }) {
+export function EmptyCard({ illustration, title, message, isInsideCard, children }) {
+  const Container = isInsideCard ? View : Card;
   return (
-    <Card style={styles.card}>
+    <Container style={[styles.content, !isInsideCard && styles.card]}>
       <View aria-hidden>
         <Image
           source={ILLUSTRATIONS[illustration]}
@@ -41,7 +42,7 @@ export function EmptyCard({ illustration, title, message, children }) {
         </Text>
       )}
       {children}
-    </Card>
+    </Container>
   );
 }
 
@@ -67,7 +68,8 @@ export function LoadingState() {
 
 const styles = StyleSheet.create({
   page: { ...CONTENT_COLUMN, flexGrow: 1, justifyContent: 'center', padding: SCREEN_MARGIN },
-  card: { padding: 20, gap: 12 },
+  content: { gap: 12 },
+  card: { padding: 20 },
   illustration: { width: '100%', aspectRatio: 1.7, maxHeight: 300, borderRadius: RADIUS.button },
   title: { marginTop: 8 },
   message: { marginBottom: 4 },

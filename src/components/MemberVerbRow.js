@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useStoreState } from '../hooks/useStores';
+import { useIsDownloaded } from '../hooks/useIsDownloaded';
 import { DownloadButton } from './DownloadButton';
 import { VerbRow } from './VerbRow';
 
 /** A verb in the collection or playlist `source`. It opens the deck at its own card. */
 export function MemberVerbRow({ verb, source, action }) {
   const navigation = useNavigation();
-  const isDownloaded = useStoreState('downloads', ({ jobs }) => jobs[verb.id]?.state === 'done');
+  const isDownloaded = useIsDownloaded(verb.id);
   return (
     <VerbRow
       verb={verb}

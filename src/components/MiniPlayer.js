@@ -36,7 +36,7 @@ function MiniPlayerBar({ session }) {
         <Touchable aria-label={t('player.open')} onPress={openPlayer} style={styles.main}>
           {verb && <VerbImage verb={verb} size={40} />}
           <View style={styles.texts}>
-            <Text variant="bodyStrong" color="onPrimary" numberOfLines={1}>
+            <Text variant="bodyStrong" color="onPrimary" numberOfLines={3}>
               {step?.metadata.title ?? t('player.continueListening')}
             </Text>
             <Text variant="caption" color="onPrimary" numberOfLines={1}>

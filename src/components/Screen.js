@@ -13,6 +13,8 @@ import { useIsSheetOpen } from './Sheet';
 import { SubtitleOverlay } from './SubtitleOverlay';
 import { Text } from './Text';
 
+const LONG_TITLE_LENGTH = 20;
+
 /** The `contentContainerStyle` of a screen's list. */
 export const LIST_CONTENT_STYLE = { ...CONTENT_COLUMN, padding: SCREEN_MARGIN, flexGrow: 1 };
 
@@ -30,15 +32,15 @@ export function TitleBar({ title, subtitle, isSpanish, variant = 'title', leadin
       <View style={[styles.titles, leading === null && styles.titlesAtEdge]}>
         <Text
           role="heading"
-          variant={variant}
+          variant={title.length > LONG_TITLE_LENGTH ? 'heading' : variant}
           color="onHeader"
           isSpanish={isSpanish}
-          numberOfLines={3}
+          numberOfLines={4}
         >
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="onHeader" numberOfLines={1}>
+          <Text variant="caption" color="onHeader" numberOfLines={2}>
             {subtitle}
           </Text>
         )}
@@ -123,7 +125,14 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADIUS.card,
   },
   titleBar: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: 4 },
-  titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+  titles: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 8,
+    paddingVertical: 6,
+  },
   titlesAtEdge: { paddingLeft: 12 },
   headerContent: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 10 },
   body: { flex: 1 },

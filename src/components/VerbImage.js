@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getFileName } from '../features/verbs/verbMedia';
-import { useStores, useStoreState } from '../hooks/useStores';
+import { useIsDownloaded } from '../hooks/useIsDownloaded';
+import { useStores } from '../hooks/useStores';
 import { useColors } from '../theme/themes';
 import { RADIUS } from '../theme/tokens';
 import { Text } from './Text';
@@ -21,7 +22,7 @@ function listImageUris({ contentClient, fileStore }, { id, imageUrl }, isDownloa
 export function VerbImage({ verb, size, style }) {
   const colors = useColors();
   const { services } = useStores();
-  const isDownloaded = useStoreState('downloads', (state) => state.jobs[verb.id]?.state === 'done');
+  const isDownloaded = useIsDownloaded(verb.id);
   const [failedUris, setFailedUris] = useState([]);
   const uri = listImageUris(services, verb, isDownloaded).find(
     (candidate) => !failedUris.includes(candidate),
@@ -33,7 +34,10 @@ export function VerbImage({ verb, size, style }) {
       aria-hidden
       style={[styles.frame, shape, { backgroundColor: colors.infoBackground }, style]}
     >
-      {uri ? (
+      <Text variant={size ? 'title' : 'display'} color="infoText">
+        {verb.infinitive[0]}
+      </Text>
+      {uri && (
         <Image
           source={{ uri }}
           recyclingKey={verb.id}
@@ -41,10 +45,6 @@ export function VerbImage({ verb, size, style }) {
           onError={() => setFailedUris([...failedUris, uri])}
           style={StyleSheet.absoluteFill}
         />
-      ) : (
-        <Text variant={size ? 'title' : 'display'} color="infoText">
-          {verb.infinitive[0]}
-        </Text>
       )}
     </View>
   );

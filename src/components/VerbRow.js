@@ -14,7 +14,14 @@ import { VerbImage } from './VerbImage';
  * A verb in a list. `actions` are buttons beside the tappable part. With `isChecked` set to a
  * boolean it is a checkbox. `details` replaces the badge and the meaning.
  */
-export function VerbRow({ verb, isChecked, details, actions, ...touchableProps }) {
+export function VerbRow({
+  verb,
+  title = verb.infinitive,
+  isChecked,
+  details,
+  actions,
+  ...touchableProps
+}) {
   const colors = useColors();
   const language = useSetting('translationLanguage');
   const isCheckbox = isChecked !== undefined;
@@ -32,7 +39,7 @@ export function VerbRow({ verb, isChecked, details, actions, ...touchableProps }
         <View style={styles.texts}>
           <View style={styles.titleLine}>
             <Text variant="heading" isSpanish>
-              {verb.infinitive}
+              {title}
             </Text>
             {!details && <IrregularityBadge verb={verb} />}
           </View>

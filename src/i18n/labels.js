@@ -16,7 +16,7 @@ const CHANGE_KEYS = {
 export function getChangeLabel(t, changeType) {
   return changeType
     .split(', ')
-    .map((token) => (CHANGE_KEYS[token] ? t(CHANGE_KEYS[token]) : token))
+    .map((token) => (Object.hasOwn(CHANGE_KEYS, token) ? t(CHANGE_KEYS[token]) : token))
     .join(', ');
 }
 

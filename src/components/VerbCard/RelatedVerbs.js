@@ -9,7 +9,9 @@ import { Touchable } from '../Touchable';
 
 function RelatedVerb({ infinitive, onOpenVerb }) {
   const verbId = getVerbId(infinitive);
-  const isInCatalogue = useStoreState('catalogue', (state) => verbId in state.summariesById);
+  const isInCatalogue = useStoreState('catalogue', (state) =>
+    Object.hasOwn(state.summariesById, verbId),
+  );
   const canOpen = isInCatalogue && onOpenVerb;
   const name = (
     <Text variant="bodyStrong" color={canOpen ? 'accent' : 'text'} isSpanish>

@@ -14,11 +14,13 @@ import { Sheet } from '../../components/Sheet';
 import { listItemVerbIds } from '../../features/organizer/sources';
 import { CARD_SIZES } from '../../features/settings/settingsSchema';
 import { useStopClipsOnLeave } from '../../hooks/useClip';
+import { useIsDownloaded } from '../../hooks/useIsDownloaded';
 import { useSetting, useStores, useStoreState, useUpdateSettings } from '../../hooks/useStores';
 import { useSummary } from '../../hooks/useSummary';
 import { getSourceName } from '../../i18n/labels';
 import { shuffleItems } from '../../utils/arrays';
 import { Deck } from './Deck';
+import { DeckCard } from './DeckCard';
 import { DeckControls } from './DeckControls';
 import { MarkButtons } from './MarkButtons';
 import { StudyCard } from './StudyCard';
@@ -56,7 +58,7 @@ function CardOptionsSheet({ onShuffle, onOpenCollectionSettings, onClose }) {
 }
 
 function SingleVerbDownload({ verbId }) {
-  const isDownloaded = useStoreState('downloads', ({ jobs }) => jobs[verbId]?.state === 'done');
+  const isDownloaded = useIsDownloaded(verbId);
   const verb = useSummary(verbId);
   return isDownloaded ? null : <DownloadButton verb={verb} color="onHeader" />;
 }
@@ -100,20 +102,23 @@ export function CardsScreen({ navigation, route }) {
     if (pageIndex < verbIds.length)
       return <StudyCard verbId={verbIds[pageIndex]} collectionId={collectionId} />;
     return (
-      <EmptyState
-        illustration="finished"
-        title={t('cards.endTitle')}
-        message={t('cards.endMessage', { count: verbIds.length })}
-      >
-        <Button label={t('cards.restart')} onPress={() => restartDeck(verbIds)} />
-        <Button
-          variant="secondary"
-          icon="shuffle-variant"
-          label={t('cards.shuffle')}
-          onPress={shuffleDeck}
-        />
-        <Button variant="plain" label={t('common.done')} onPress={() => navigation.goBack()} />
-      </EmptyState>
+      <DeckCard>
+        <EmptyState
+          isInsideCard
+          illustration="finished"
+          title={t('cards.endTitle')}
+          message={t('cards.endMessage', { count: verbIds.length })}
+        >
+          <Button label={t('cards.restart')} onPress={() => restartDeck(verbIds)} />
+          <Button
+            variant="secondary"
+            icon="shuffle-variant"
+            label={t('cards.shuffle')}
+            onPress={shuffleDeck}
+          />
+          <Button variant="plain" label={t('common.done')} onPress={() => navigation.goBack()} />
+        </EmptyState>
+      </DeckCard>
     );
   }
 

@@ -17,6 +17,7 @@ import { translateVerb } from '../../features/conjugation/translations';
 import { useCardContent } from '../../hooks/useCardContent';
 import { useSetting } from '../../hooks/useStores';
 import { useVerb } from '../../hooks/useVerb';
+import { DeckCard } from './DeckCard';
 import { FlipCard } from './FlipCard';
 
 const FLIP_ICON = 'rotate-3d-variant';
@@ -39,7 +40,13 @@ export const StudyCard = memo(function StudyCard({ verbId, collectionId }) {
   const size = useSetting('cardSize');
   const content = useCardContent(size, collectionId);
   const { verb, ...loadState } = useVerb(verbId);
-  if (!verb) return <VerbLoadState {...loadState} />;
+  if (!verb) {
+    return (
+      <DeckCard>
+        <VerbLoadState {...loadState} isInsideCard />
+      </DeckCard>
+    );
+  }
 
   const isSmall = size === 'small';
   const flipHintKey = content.showForms ? 'cards.flipToForms' : 'cards.flip';

@@ -7,7 +7,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { VerbList } from '../../components/VerbList';
-import { listJobs } from '../../features/downloads/jobRules';
+import { isDownloaded, listJobs } from '../../features/downloads/jobRules';
 import { listReferencedVerbIds } from '../../features/organizer/sources';
 import { useDownloadSummary } from '../../hooks/useDownloadSummary';
 import { useStores, useStoreState } from '../../hooks/useStores';
@@ -31,9 +31,9 @@ export function DownloadsScreen({ navigation }) {
   // Cancelling a download that is in no collection or playlist loses nothing, so it does not ask.
   const requestRemoval = useCallback(
     (verb) => {
-      const isDone = downloads.getState().jobs[verb.id]?.state === 'done';
+      const isStored = isDownloaded(downloads.getState().jobs[verb.id]);
       const isReferenced = listReferencedVerbIds(organizer.getState()).includes(verb.id);
-      if (isDone || isReferenced) setVerbToRemove(verb);
+      if (isStored || isReferenced) setVerbToRemove(verb);
       else notices.reportFailure(downloads.remove(verb.id));
     },
     [downloads, notices, organizer],

@@ -5,7 +5,7 @@ import { DownloadButton } from '../../components/DownloadButton';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { VerbRow } from '../../components/VerbRow';
-import { MAX_ATTEMPTS } from '../../features/downloads/jobRules';
+import { canRetry, isDownloaded, MAX_ATTEMPTS } from '../../features/downloads/jobRules';
 import { useStores, useStoreState } from '../../hooks/useStores';
 import { useSummary } from '../../hooks/useSummary';
 import { formatMegabytes } from '../../i18n/labels';
@@ -41,22 +41,22 @@ export const JobRow = memo(function JobRow({ verbId, onOpen, onRemove }) {
   const job = useStoreState('downloads', (state) => state.jobs[verbId]);
   if (!job) return null;
 
-  const isDone = job.state === 'done';
-  const canRetry = job.lastError !== null && job.state !== 'downloading';
+  const isStored = isDownloaded(job);
+
   const actions = (
     <>
-      {canRetry && (
+      {canRetry(job) && (
         <IconButton
           icon="refresh"
           label={t('downloads.retryVerb', { verb: verb.infinitive })}
           onPress={() => notices.reportFailure(downloads.enqueue([verbId]))}
         />
       )}
-      {!canRetry && !isDone && <DownloadButton verb={verb} />}
+      {!canRetry(job) && job.state !== 'done' && <DownloadButton verb={verb} />}
       <IconButton
-        icon={isDone ? 'trash-can-outline' : 'close'}
+        icon={isStored ? 'trash-can-outline' : 'close'}
         color="textSecondary"
-        label={t(isDone ? 'downloads.removeVerb' : 'downloads.cancelVerb', {
+        label={t(isStored ? 'downloads.removeVerb' : 'downloads.cancelVerb', {
           verb: verb.infinitive,
         })}
         onPress={() => onRemove(verb)}

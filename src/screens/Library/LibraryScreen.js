@@ -154,6 +154,7 @@ export function LibraryScreen({ navigation }) {
             verbId={verbId}
             isChecked={selectedIds?.includes(verbId)}
             onPress={selectedIds ? toggleVerb : openCard}
+            showsReflexive={filter === 'reflexive'}
             onLongPress={toggleVerb}
           />
         )}

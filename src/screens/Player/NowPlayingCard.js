@@ -61,7 +61,7 @@ export function NowPlayingCard({ verb, step, session }) {
     .map((form) => form.person);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <VerbImage
         verb={verb}
         size={height < MIN_HEIGHT_FOR_PICTURE ? 72 : undefined}
@@ -82,9 +82,10 @@ export function NowPlayingCard({ verb, step, session }) {
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   image: { alignSelf: 'center' },
-  infinitive: { marginTop: 4 },
-  spokenText: { minHeight: 76, justifyContent: 'center', marginVertical: -6 },
+  infinitive: { marginTop: 8 },
+  spokenText: { flexGrow: 1, minHeight: 64, justifyContent: 'center' },
   pronoun: { fontFamily: TYPOGRAPHY.body.fontFamily, fontSize: TYPOGRAPHY.title.fontSize },
   persons: {
     flexDirection: 'row',
