@@ -43,39 +43,31 @@ function sumMissWeights(card) {
   return Object.values(card.missWeights).reduce((total, weight) => total + weight, 0);
 }
 
-/**
- * Returns the entries of `scope` in three queues, each with the verbs of `hardVerbIds` first:
- * `due` by date, `unscheduled` in order of introduction, and `extra`, which holds every entry that
- * is not due: missed cards, then scheduled ones, then the least answered.
- */
-export function buildQueues(scope, hardVerbIds) {
-  const hardIdSet = new Set(hardVerbIds);
-  const entries = listCardEntries(scope);
-  const buildQueue = (isIncluded, compareCards) =>
-    entries
-      .filter((entry) => isIncluded(entry.card))
-      .sort(
-        (first, second) =>
-          hardIdSet.has(second.verbId) - hardIdSet.has(first.verbId) ||
-          compareCards(first.card, second.card) ||
-          first.order - second.order,
-      );
+const QUEUE_RULES = {
+  due: {
+    isIncluded: isCardDue,
+    compareCards: ({ schedule: first }, { schedule: second }) =>
+      (first.dueDate > second.dueDate) - (first.dueDate < second.dueDate),
+  },
+  unscheduled: { isIncluded: (card) => card.schedule === null, compareCards: () => 0 },
+  extra: {
+    isIncluded: (card, today) => !isCardDue(card, today),
+    compareCards: (first, second) =>
+      sumMissWeights(second) - sumMissWeights(first) ||
+      (first.schedule === null) - (second.schedule === null) ||
+      first.answerCount - second.answerCount,
+  },
+};
 
-  return {
-    due: buildQueue(
-      (card) => isCardDue(card, scope.today),
-      (first, second) => Date.parse(first.schedule.dueDate) - Date.parse(second.schedule.dueDate),
-    ),
-    unscheduled: buildQueue(
-      (card) => card.schedule === null,
-      () => 0,
-    ),
-    extra: buildQueue(
-      (card) => !isCardDue(card, scope.today),
+/** Returns the `entries` of the queue `queueName` in order, with the verbs of `hardIdSet` first. */
+export function buildQueue(queueName, { entries, today, hardIdSet }) {
+  const { isIncluded, compareCards } = QUEUE_RULES[queueName];
+  return entries
+    .filter((entry) => isIncluded(entry.card, today))
+    .sort(
       (first, second) =>
-        sumMissWeights(second) - sumMissWeights(first) ||
-        (first.schedule === null) - (second.schedule === null) ||
-        first.answerCount - second.answerCount,
-    ),
-  };
+        hardIdSet.has(second.verbId) - hardIdSet.has(first.verbId) ||
+        compareCards(first.card, second.card) ||
+        first.order - second.order,
+    );
 }

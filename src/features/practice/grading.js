@@ -1,5 +1,5 @@
 import { normalizeText, stripAccents } from '../../utils/text';
-import { getPersonLabel, isCommand } from '../conjugation/persons';
+import { getPersonLabel, hasPersonalSubject, isCommand } from '../conjugation/persons';
 import { hasInanimateSubject, listFormTexts } from './practiceForms';
 
 const FEMININE_PRONOUNS = { nosotros: ['nosotras'], vosotros: ['vosotras'] };
@@ -29,7 +29,7 @@ function getSoundKey(text) {
 }
 
 function listOptionalPronouns(verb, { person, tenseId }) {
-  const subjects = getPersonLabel(person, tenseId).split(', ');
+  const subjects = hasPersonalSubject(verb) ? getPersonLabel(person, tenseId).split(', ') : [];
   const objects = hasInanimateSubject(verb) ? INDIRECT_OBJECT_PRONOUNS : [];
   return [...subjects, ...(FEMININE_PRONOUNS[person] ?? []), ...objects];
 }

@@ -1,6 +1,6 @@
 import { shuffleItems } from '../../utils/arrays';
 import { countRemainingNewCards } from './answerRules';
-import { buildQueues } from './cardQueue';
+import { buildQueue, listCardEntries } from './cardQueue';
 import { listPracticeForms } from './practiceForms';
 import { createQuestion } from './questions';
 
@@ -16,7 +16,8 @@ export async function planRound(
   { hardVerbIds, hasExtraPractice, hideExamples, loadVerb, getRandom },
 ) {
   const { persons, tenseIds } = scope.selection;
-  const queues = buildQueues(scope, hardVerbIds);
+  const hardIdSet = new Set(hardVerbIds);
+  const queueSource = { entries: listCardEntries(scope), today: scope.today, hardIdSet };
   const questions = [];
   const takenEntries = new Set();
 
@@ -36,14 +37,18 @@ export async function planRound(
     }
   }
 
-  await addQuestions(queues.due);
-  await addQuestions(queues.unscheduled, countRemainingNewCards(scope));
-  if (hasExtraPractice) {
-    await addQuestions(queues.extra.filter((entry) => !takenEntries.has(entry)));
+  const hasRoom = () => questions.length < ROUND_SIZE;
+  await addQuestions(buildQueue('due', queueSource));
+  if (hasRoom()) {
+    await addQuestions(buildQueue('unscheduled', queueSource), countRemainingNewCards(scope));
+  }
+  if (hasRoom() && hasExtraPractice) {
+    const extraEntries = buildQueue('extra', queueSource);
+    await addQuestions(extraEntries.filter((entry) => !takenEntries.has(entry)));
     // Each pass adds one more person of every card.
     for (let pass = 1; pass < persons.length; pass += 1) await addQuestions([...takenEntries]);
   }
 
-  const isHard = (question) => hardVerbIds.includes(question.verb.id);
+  const isHard = (question) => hardIdSet.has(question.verb.id);
   return shuffleItems(questions, getRandom).sort((first, second) => isHard(second) - isHard(first));
 }

@@ -1,7 +1,7 @@
-import { removeDuplicates, shuffleItems } from '../../utils/arrays';
+import { shuffleItems } from '../../utils/arrays';
 import { listFormTexts } from './practiceForms';
 
-const DISTRACTOR_COUNT = 3;
+const OPTION_COUNT = 4;
 const SAME_TENSE_DISTRACTOR_COUNT = 2;
 const MISSED_PERSON_FACTOR = 5;
 const EXAMPLE_PERSON_BONUS = 2;
@@ -21,17 +21,19 @@ export function buildOptions({ verb, form, tenseIds }, getRandom) {
     shuffleItems(verb.forms.filter(isCandidate), getRandom).map((other) => other.text);
   const sameTenseTexts = listTexts((other) => other.tenseId === form.tenseId && other !== form);
 
-  const candidates = removeDuplicates([
+  const candidates = [
     form.regularText,
     ...sameTenseTexts.slice(0, SAME_TENSE_DISTRACTOR_COUNT),
     ...listTexts((other) => other.person === form.person && tenseIds.includes(other.tenseId)),
     ...sameTenseTexts,
-    ...verb.forms.map((other) => other.text),
-  ]);
-  const distractors = candidates
-    .filter((text) => text !== null && !correctTexts.includes(text))
-    .slice(0, DISTRACTOR_COUNT);
-  return shuffleItems([form.text, ...distractors], getRandom);
+  ];
+  const options = new Set([form.text]);
+  // A verb with one person, under a preset with one tense, needs the rest of its table.
+  for (const text of candidates.concat(verb.forms.map((other) => other.text))) {
+    if (text !== null && !correctTexts.includes(text)) options.add(text);
+    if (options.size === OPTION_COUNT) break;
+  }
+  return shuffleItems([...options], getRandom);
 }
 
 /** Returns the text of `example` before and after its verb form. */

@@ -17,9 +17,13 @@ function countDaysEndingOn(days, lastDate) {
   return dayCount;
 }
 
-/** Returns the number of consecutive active days. A streak lasts until `today` is over. */
+/**
+ * Returns the number of consecutive active days. A streak lasts until `today` is over, and after a
+ * flight west it can end on the next date.
+ */
 export function getStreak({ days }, today) {
-  return countDaysEndingOn(days, days.has(today) ? today : addDays(today, -1));
+  const lastDate = [addDays(today, 1), today, addDays(today, -1)].find((date) => days.has(date));
+  return lastDate ? countDaysEndingOn(days, lastDate) : 0;
 }
 
 export function getLongestStreak({ days }) {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Entrance } from '../../components/Entrance';
 import { HeaderButton } from '../../components/IconButton';
@@ -12,8 +13,12 @@ import { EmptyHome } from './EmptyHome';
 import { PracticeBlock } from './PracticeBlock';
 import { TensesBlock } from './TensesBlock';
 
+// With larger text the practice block scrolls, because a fixed header would fill a small screen.
+const MAX_FONT_SCALE_IN_HEADER = 1.3;
+
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_FONT_SCALE_IN_HEADER;
   const { downloads } = useStores();
   const hasVerbs = useStoreState('downloads', ({ isLoaded, jobs }) =>
     isLoaded ? Object.keys(jobs).length > 0 : downloads.hasStoredJobs(),
@@ -40,10 +45,11 @@ export function HomeScreen({ navigation }) {
       variant="hero"
       leading={null}
       actions={actions}
-      headerContent={hasVerbs && <PracticeBlock />}
+      headerContent={hasVerbs && !hasLargeText && <PracticeBlock />}
     >
       {hasVerbs ? (
         <ScreenContent>
+          {hasLargeText && <PracticeBlock isStacked />}
           <Entrance order={0}>
             <CollectionStrip />
           </Entrance>

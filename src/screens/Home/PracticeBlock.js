@@ -12,7 +12,6 @@ import { usePracticeOverview } from '../../hooks/usePracticeOverview';
 import { useSetting } from '../../hooks/useStores';
 
 const MIN_WIDTH_WITH_EMOJI = 360;
-const MAX_FONT_SCALE_IN_ROW = 1.3;
 
 function getHeadline(t, overview) {
   if (!overview?.hasVerbs) return t('practice.title');
@@ -20,7 +19,7 @@ function getHeadline(t, overview) {
   return t(overview.hasNewCards ? 'practice.newForms' : 'practice.nothingDueTitle');
 }
 
-export function PracticeBlock() {
+export function PracticeBlock({ isStacked }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
@@ -33,7 +32,7 @@ export function PracticeBlock() {
     : t('progress.title');
 
   return (
-    <Card style={[styles.card, fontScale <= MAX_FONT_SCALE_IN_ROW && styles.cardInRow]}>
+    <Card style={[styles.card, !isStacked && styles.cardInRow]}>
       <Touchable
         aria-label={`${headline}, ${caption}`}
         accessibilityHint={t('progress.open')}

@@ -12,6 +12,10 @@ import { Text } from '../../components/Text';
 import { TranslationText } from '../../components/Translation';
 import { getSpokenPronoun } from '../../features/conjugation/persons';
 import { translateText } from '../../features/conjugation/translations';
+import {
+  findSpellingChange,
+  listIrregularAndAccentRanges,
+} from '../../features/practice/formChanges';
 import { hasInanimateSubject } from '../../features/practice/practiceForms';
 import { useSetting, useStores } from '../../hooks/useStores';
 import { useTenseName } from '../../hooks/useTenseName';
@@ -27,10 +31,13 @@ import {
 
 const MAX_HERO_LENGTH = 12;
 
-function describeChange(t, { change }) {
-  if (!change) return t('practice.regularForm');
-  if (change === 'spelling') return t('practice.spellingChange');
-  return t('practice.change', { change: getChangeLabel(t, change) });
+function describeChange(t, form) {
+  if (!form.change) return t('practice.regularForm', { form: form.text });
+  if (form.change !== 'spelling') {
+    return t('practice.irregularForm', { form: form.text, change: getChangeLabel(t, form.change) });
+  }
+  const change = findSpellingChange(form);
+  return change ? t('practice.letterChange', { change }) : t('practice.spellingChange');
 }
 
 function Explanation({ result: { question, grade } }) {
@@ -98,7 +105,9 @@ export function FeedbackPanel({ result, onContinue }) {
             testID="correct-form"
             prefix={pronoun ? `${pronoun} ` : null}
             text={form.text}
-            ranges={form.irregularRanges}
+            ranges={
+              verdict === 'almost' ? listIrregularAndAccentRanges(form) : form.irregularRanges
+            }
             variant={form.text.length > MAX_HERO_LENGTH ? 'title' : 'hero'}
             style={styles.form}
           />
@@ -128,7 +137,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
-  content: { paddingHorizontal: SCREEN_MARGIN, gap: 2 },
+  content: { paddingHorizontal: SCREEN_MARGIN, gap: 4 },
   verdict: {
     alignSelf: 'flex-start',
     flexDirection: 'row',

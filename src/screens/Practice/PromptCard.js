@@ -46,7 +46,8 @@ function VerbHeading({ verb, isCompact }) {
   );
 }
 
-function GapSentence({ example, isAnswered }) {
+/** The infinitive follows the gap, because the keyboard can push the heading out of view. */
+function GapSentence({ example, infinitive, isAnswered }) {
   const { t } = useTranslation();
   const colors = useColors();
   const language = useSetting('translationLanguage');
@@ -56,14 +57,16 @@ function GapSentence({ example, isAnswered }) {
     <View style={[styles.sentence, { backgroundColor: colors.exampleBackground }]}>
       <Text
         testID="gap-sentence"
-        aria-label={isAnswered ? example.es : `${before}(${t('practice.gap')})${after}`}
+        aria-label={
+          isAnswered ? example.es : `${before}(${t('practice.gap')}: ${infinitive})${after}`
+        }
         variant="heading"
         isSpanish
         isCentered
       >
         {before}
         <TextRun color="accent">
-          {isAnswered ? example.es.slice(...example.formRange) : GAP_TEXT}
+          {isAnswered ? example.es.slice(...example.formRange) : `${GAP_TEXT} (${infinitive})`}
         </TextRun>
         {after}
       </Text>
@@ -114,7 +117,9 @@ export function PromptCard({ question, isCompact, isAnswered }) {
         {attemptCount > 0 ? t('practice.repeated', { instruction }) : instruction}
       </Text>
       <VerbHeading verb={verb} isCompact={isCompact || kind === 'gap'} />
-      {example && <GapSentence example={example} isAnswered={isAnswered} />}
+      {example && (
+        <GapSentence example={example} infinitive={verb.infinitive} isAnswered={isAnswered} />
+      )}
       {kind === 'listening' && !isAnswered ? (
         <ListenButton question={question} />
       ) : (

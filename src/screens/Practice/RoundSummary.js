@@ -79,7 +79,9 @@ export function RoundSummary({ results, isFinished, onContinue }) {
           <EmptyCard
             illustration={isFinished ? 'finished' : 'practice'}
             title={t(isFinished ? 'practice.finishedTitle' : 'practice.stoppedTitle')}
-            message={t(isFinished ? 'practice.finishedMessage' : 'practice.stoppedMessage', score)}
+            message={
+              isFinished ? t('practice.finishedMessage', score) : t('practice.stoppedMessage')
+            }
           >
             <StatTiles tiles={tiles} />
           </EmptyCard>

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -12,10 +12,13 @@ import { AccentKeys } from './AccentKeys';
 import { VERDICT_TONES } from './practiceLabels';
 
 const MAX_ANSWER_LENGTH = 60;
+// With larger text the keyboard would hide the prompt before it has been read.
+const MAX_FONT_SCALE_FOR_AUTO_FOCUS = 1.3;
 
 /** With the keyboard open, Check moves into the field, to leave room for the prompt. */
 export function TypedAnswer({ question, result, isKeyboardOpen, onSubmit, onSkipListening }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const [text, setText] = useState('');
   const inputRef = useRef(null);
   const selectionRef = useRef(null);
@@ -48,7 +51,7 @@ export function TypedAnswer({ question, result, isKeyboardOpen, onSubmit, onSkip
         onSelectionChange={(event) => (selectionRef.current = event.nativeEvent.selection)}
         onSubmitEditing={checkText}
         readOnly={Boolean(result)}
-        autoFocus
+        autoFocus={fontScale <= MAX_FONT_SCALE_FOR_AUTO_FOCUS}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
