@@ -36,7 +36,8 @@ export async function startContentService({ catalogueDate = '' } = {}) {
   return {
     url,
     async close() {
-      service.kill();
+      // A graceful shutdown would wait for the connections that the test's client keeps open.
+      service.kill('SIGKILL');
       await exit;
     },
   };
