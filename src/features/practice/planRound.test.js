@@ -51,7 +51,7 @@ test('introduces only what remains of the daily limit', async () => {
   expect(await planSampleRound({ history })).toHaveLength(3);
 });
 
-test('after a week away, asks one round of the oldest reviews and nothing new', async () => {
+describe('after a week away', () => {
   const weekAgo = addDays(TODAY, -7);
   const history = createDueHistory({
     hablar: TODAY,
@@ -60,24 +60,18 @@ test('after a week away, asks one round of the oldest reviews and nothing new', 
     pensar: weekAgo,
   });
 
-  const verbIds = listVerbIds(await planSampleRound({ history }));
+  test('asks one round of the oldest reviews and nothing new', async () => {
+    const verbIds = listVerbIds(await planSampleRound({ history }));
 
-  expect(verbIds).toHaveLength(ROUND_SIZE);
-  expect(new Set(verbIds)).toEqual(new Set(['comer', 'tener', 'pensar']));
-});
-
-test('asks a Hard verb before older reviews', async () => {
-  const weekAgo = addDays(TODAY, -7);
-  const history = createDueHistory({
-    hablar: TODAY,
-    comer: weekAgo,
-    tener: weekAgo,
-    pensar: weekAgo,
+    expect(verbIds).toHaveLength(ROUND_SIZE);
+    expect(new Set(verbIds)).toEqual(new Set(['comer', 'tener', 'pensar']));
   });
 
-  const questions = await planSampleRound({ history }, { hardVerbIds: ['hablar'] });
+  test('asks a Hard verb before older reviews', async () => {
+    const questions = await planSampleRound({ history }, { hardVerbIds: ['hablar'] });
 
-  expect(listVerbIds(questions).slice(0, 5)).toEqual(Array(5).fill('hablar'));
+    expect(listVerbIds(questions).slice(0, 5)).toEqual(Array(5).fill('hablar'));
+  });
 });
 
 describe('with nothing due', () => {
