@@ -6,6 +6,10 @@ import { parseJson } from '../../utils/parseJson';
 const COMMIT_KEY = 'journal';
 const STAGED_PREFIX = 'journal/';
 
+// iOS keeps a longer value in a file of its own, and deletes that file before it stores a shorter
+// value, so a kill in between loses the record unless the write is staged.
+const MAX_INLINE_LENGTH = 1024;
+
 const commitSchema = z.object({
   writtenKeys: z.array(z.string()),
   removedKeys: z.array(z.string()),
@@ -23,9 +27,18 @@ const isJournalKey = (key) => key === COMMIT_KEY || key.startsWith(STAGED_PREFIX
 export function createJournal(keyValueStore) {
   // The commit that is not yet copied to its keys, and the `stagedKeys` to remove afterwards.
   let pendingCommit = null;
+  const keysWithLongValue = new Set();
 
   const isPendingWrite = (key) => pendingCommit?.writtenKeys.includes(key);
   const isPendingRemoval = (key) => pendingCommit?.removedKeys.includes(key);
+
+  const isLong = (value) => value?.length > MAX_INLINE_LENGTH;
+  const isShrinking = ([key, value]) => keysWithLongValue.has(key) && !isLong(value);
+
+  function recordLength(key, value) {
+    if (isLong(value)) keysWithLongValue.add(key);
+    else keysWithLongValue.delete(key);
+  }
 
   async function applyPendingCommit() {
     if (!pendingCommit) return;
@@ -60,6 +73,7 @@ export function createJournal(keyValueStore) {
       const values = await keyValueStore.getValues(
         keys.map((key) => (isPendingWrite(key) ? getStagedKey(key) : key)),
       );
+      keys.forEach((key, index) => recordLength(key, values[index]));
       return keys.map((key, index) => (isPendingRemoval(key) ? null : values[index]));
     },
 
@@ -72,9 +86,10 @@ export function createJournal(keyValueStore) {
         return;
       }
       await applyPendingCommit();
-      if (!isSingleKey) await commitChanges(entries, removedKeys);
+      if (!isSingleKey || entries.some(isShrinking)) await commitChanges(entries, removedKeys);
       else if (entries.length === 1) await keyValueStore.setValues(entries);
       else await keyValueStore.removeValues(removedKeys);
+      entries.forEach(([key, value]) => recordLength(key, value));
     },
 
     /** Completes or discards an interrupted write, and resolves to the keys stored afterwards. */

@@ -83,6 +83,7 @@ export function createRecordStore(keyValueStore) {
   return {
     ...store,
     listKeys,
+    hasKey: (key) => storedKeys.has(key),
 
     open() {
       return runOperation(async () => {

@@ -186,3 +186,12 @@ describe('the journal', () => {
     expect(values.has('item/c')).toBe(false);
   });
 });
+
+test('stages a long value that shrinks, which iOS does not replace atomically', async () => {
+  await records.writeRecords({ note: 'x'.repeat(2000) });
+  const setValues = jest.spyOn(storage.keyValueStore, 'setValues');
+
+  await records.writeRecords({ note: 'x' });
+
+  expect(setValues).toHaveBeenNthCalledWith(1, [['journal/note', expect.any(String)]]);
+});

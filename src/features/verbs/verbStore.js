@@ -1,8 +1,8 @@
 import QuickLRU from 'quick-lru';
 import { createStore } from 'zustand/vanilla';
 
-import { verbSchema } from '../../services/contentSchemas';
 import { attachMediaUris, getFileName } from './verbMedia';
+import { createVerbRecord, verbRecordSchema } from './verbRecord';
 
 export const VERB_PREFIX = 'verb/';
 
@@ -19,7 +19,7 @@ export function createVerbStore({ records, fileStore, contentClient }) {
   let onTextMissing = () => {};
 
   const getRevision = (verbId) => store.getState().revisions[verbId] ?? 0;
-  const readStoredText = (verbId) => records.readRecord(VERB_PREFIX + verbId, verbSchema);
+  const readStoredText = (verbId) => records.readRecord(VERB_PREFIX + verbId, verbRecordSchema);
 
   function invalidateVerb(verbId) {
     cache.delete(verbId);
@@ -39,9 +39,11 @@ export function createVerbStore({ records, fileStore, contentClient }) {
 
   async function readVerb(verbId) {
     const storedVerb = await readStoredText(verbId);
-    if (storedVerb) return attachStoredMedia(storedVerb);
-    onTextMissing(verbId);
-    return attachMediaUris(await contentClient.getVerb(verbId), contentClient.getFileUri);
+    if (!storedVerb) onTextMissing(verbId);
+    const verb = storedVerb
+      ? await attachStoredMedia(storedVerb)
+      : attachMediaUris(await contentClient.getVerb(verbId), contentClient.getFileUri);
+    return { ...verb, remoteImageUri: contentClient.getFileUri(verb.imageUrl) };
   }
 
   return {
@@ -59,7 +61,7 @@ export function createVerbStore({ records, fileStore, contentClient }) {
 
     /** Stores the text of a verb, or removes it when `verb` is null. */
     async saveVerb(verbId, verb) {
-      await records.writeRecords({ [VERB_PREFIX + verbId]: verb });
+      await records.writeRecords({ [VERB_PREFIX + verbId]: verb && createVerbRecord(verb) });
       invalidateVerb(verbId);
     },
 
@@ -67,6 +69,8 @@ export function createVerbStore({ records, fileStore, contentClient }) {
       await fileStore.removeDirectory(verbId);
       invalidateVerb(verbId);
     },
+
+    hasStoredText: (verbId) => records.hasKey(VERB_PREFIX + verbId),
 
     listStoredVerbIds: () =>
       records.listKeys(VERB_PREFIX).map((key) => key.slice(VERB_PREFIX.length)),
