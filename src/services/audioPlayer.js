@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 // iOS can report "not playing" just before `playToEnd`; that is not an external pause.
 const END_TOLERANCE_SECONDS = 0.05;
@@ -13,14 +13,19 @@ const INITIAL_CLIP_STATE = {
 // On iOS, `replaceAsync` can resolve while the player still holds the previous item.
 const isLoaded = (clip) => clip.hasResolved && clip.hasSourceChanged;
 
+// On iOS, expo-video accepts artwork only from an HTTP response.
+function toNativeMetadata({ title, artist, artwork, remoteArtwork }) {
+  return { title, artist, artwork: Platform.OS === 'ios' ? remoteArtwork : artwork };
+}
+
 /**
  * Creates the app's one audio player on an expo-video `player`. It has one owner and holds one clip
  * at a time; docs/playback.md lists the native behaviour that it compensates for.
  *
  * `acquire(onEvent)` makes the caller the owner and returns its controls, which do nothing once
  * another caller acquires the player. `load` takes `{ source, rate, metadata, shouldPlay }`, where
- * `source` is a URI or a bundled asset and `metadata` (`{ title, artist, artwork }`) enables
- * lock-screen playback. `onEvent` receives:
+ * `source` is a URI or a bundled asset and `metadata` (`{ title, artist, artwork,
+ * remoteArtwork }`) enables lock-screen playback. `onEvent` receives:
  *
  * - `ended` or `failed`, at most once per clip;
  * - `paused` and `resumed`, when the lock screen, a call or another app caused them;
@@ -146,7 +151,7 @@ export function createAudioPlayer(player) {
     setBackgroundPlayback(Boolean(metadata));
 
     const location = typeof source === 'string' ? { uri: source } : { assetId: source };
-    player.replaceAsync({ ...location, metadata }).then(
+    player.replaceAsync({ ...location, metadata: metadata && toNativeMetadata(metadata) }).then(
       () => clip === nextClip && recordLoadProgress({ hasResolved: true }),
       () => clip === nextClip && completeClip('failed'),
     );

@@ -64,7 +64,7 @@ export function createTensePlayer({ audioPlayer, records, settings, verbs, notic
 
   // `loadVerb` would stream a verb whose download was removed after it was queued.
   async function loadStoredVerb(verbId) {
-    return verbs.listStoredVerbIds().includes(verbId) ? verbs.loadVerb(verbId) : null;
+    return verbs.hasStoredText(verbId) ? verbs.loadVerb(verbId) : null;
   }
 
   async function loadVerbAt(index) {

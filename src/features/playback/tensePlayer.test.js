@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { createFakeDevice } from '../../../tests/support/fakeDevice';
 import {
   finishAllClips,
@@ -121,7 +123,10 @@ describe('the lock screen', () => {
     expect(device.videoPlayer.source.metadata).toEqual({
       title: 'yo hablo',
       artist: 'I speak',
-      artwork: getStoredUri(device, 'hablar', getSampleVerb('hablar').imageUrl),
+      artwork: Platform.select({
+        ios: device.contentClient.getFileUri(getSampleVerb('hablar').imageUrl),
+        android: getStoredUri(device, 'hablar', getSampleVerb('hablar').imageUrl),
+      }),
     });
   });
 

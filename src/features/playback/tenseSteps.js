@@ -10,7 +10,12 @@ const SLOTS_PER_ENTRY = 5;
 const MIN_ANSWER_SECONDS = 3;
 
 function createMetadata(verb, title, subtitle) {
-  return { title, artist: subtitle ?? 'Verbena', artwork: verb.imageUri ?? undefined };
+  return {
+    title,
+    artist: subtitle ?? 'Verbena',
+    artwork: verb.imageUri ?? undefined,
+    remoteArtwork: verb.remoteImageUri,
+  };
 }
 
 /** Returns the three slots that ask for `form`: infinitive, pronoun and time to answer. */

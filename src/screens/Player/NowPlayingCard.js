@@ -5,7 +5,12 @@ import { SpanishHeadline, SpanishText } from '../../components/SpanishText';
 import { Text, TextRun } from '../../components/Text';
 import { TranslationPill } from '../../components/Translation';
 import { VerbImage } from '../../components/VerbImage';
-import { getPronoun, hasPersonalSubject, isCommand } from '../../features/conjugation/persons';
+import {
+  getPronoun,
+  getSubjectPronoun,
+  hasPersonalSubject,
+  isCommand,
+} from '../../features/conjugation/persons';
 import { useSetting } from '../../hooks/useStores';
 import { useColors } from '../../theme/themes';
 import { TYPOGRAPHY } from '../../theme/tokens';
@@ -39,8 +44,8 @@ function SpokenText({ verb, step }) {
       <SpanishText variant="title" isCentered text={example.es} ranges={[example.formRange]} />
     );
 
-  const pronoun = getPronoun(form.person, form.tenseId);
-  const prefix = hasPersonalSubject(verb) && (
+  const pronoun = getSubjectPronoun(verb, form);
+  const prefix = pronoun && (
     <TextRun color="textSecondary" style={styles.pronoun}>
       {isCommand(form.tenseId) ? `(${pronoun}) ` : `${pronoun} `}
     </TextRun>
