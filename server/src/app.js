@@ -9,6 +9,8 @@ import { handleError, handleNotFound } from './routes/errors.js';
 import { retainTickObject } from './retainTickObject.js';
 import { readSettings } from './settings.js';
 
+const SHUTDOWN_GRACE_MS = 5000;
+
 // The data is public, and a plain GET needs no preflight, so one header is all that CORS takes.
 function allowAnyOrigin(request, reply, done) {
   reply.header('access-control-allow-origin', '*');
@@ -35,6 +37,13 @@ async function createApp({ contentDirectory, mediaCacheDirectory, catalogueDate 
   return app;
 }
 
+// A connection that never sent a request does not count as idle, and would block the shutdown.
+async function closeApp(app) {
+  const timer = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await app.close();
+  clearTimeout(timer);
+}
+
 /**
  * Starts the service and returns its `url` and a `close` function. `options` takes any of the
  * settings that `readSettings` returns; a `port` of 0 picks a free one.
@@ -45,7 +54,7 @@ export async function startServer(options = {}) {
   const app = await createApp(settings);
   try {
     const url = await app.listen({ port: settings.port, host: settings.host });
-    return { url, close: () => app.close() };
+    return { url, close: () => closeApp(app) };
   } catch (error) {
     await app.close();
     throw error;

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import http from 'node:http';
+import net from 'node:net';
 import path from 'node:path';
 import { json } from 'node:stream/consumers';
 import { after, before, describe, test } from 'node:test';
@@ -228,4 +229,14 @@ test('refuses to start on invalid content, naming the file and field', async () 
   const contentDirectory = createContentDirectory({ hablar: createVerbFields({ rank: 0 }) });
 
   await assert.rejects(startServer({ port: 0, contentDirectory }), /hablar\.yaml: rank: /);
+});
+
+test('shuts down while a client holds a connection without a request', async () => {
+  const { url, close } = await startServer(createOptions());
+  const socket = net.connect(new URL(url).port, '127.0.0.1');
+  await once(socket, 'connect');
+
+  await Promise.all([close(), once(socket, 'close')]);
+
+  assert.equal(socket.destroyed, true);
 });
