@@ -38,13 +38,17 @@ export function createOrganizerStore({ records }) {
 
     /**
      * Stores `applyRule(state)` atomically, then publishes it. Resolves to the state before the
-     * change, for Undo. When the rule throws or the write fails, nothing changes.
+     * change, for Undo. When the rule throws or the write fails, nothing changes. `otherRecords`
+     * are stored in the same atomic write.
      */
-    update(applyRule) {
+    update(applyRule, otherRecords = {}) {
       return runSerially(async () => {
         const previousState = store.getState();
         const nextState = applyRule(previousState);
-        await records.writeRecords(listChangedRecords(previousState, nextState));
+        await records.writeRecords({
+          ...listChangedRecords(previousState, nextState),
+          ...otherRecords,
+        });
         store.setState(nextState);
         return previousState;
       });

@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { DAILY_NEW_LIMITS, THEMES } from '../../features/settings/settingsSchema';
 import { useDownloadSummary } from '../../hooks/useDownloadSummary';
 import { useStoreState, useUpdateSettings } from '../../hooks/useStores';
+import { BackupCard } from './BackupCard';
 import { LanguageRow } from './LanguageRow';
 
 export function SettingsScreen({ navigation }) {
@@ -69,6 +70,7 @@ export function SettingsScreen({ navigation }) {
             onChange={(dailyNewLimit) => updateSettings({ dailyNewLimit })}
           />
         </Card>
+        <BackupCard />
         <ListRow
           icon="information-outline"
           title={t('about.title')}
