@@ -1,6 +1,11 @@
 import { normalizeText, stripAccents } from '../../utils/text';
-import { getPersonLabel, hasPersonalSubject, isCommand } from '../conjugation/persons';
-import { hasInanimateSubject, listFormTexts } from './practiceForms';
+import {
+  getPersonLabel,
+  hasInanimateSubject,
+  hasPersonalSubject,
+  isCommand,
+} from '../conjugation/persons';
+import { listFormTexts } from './practiceForms';
 
 const FEMININE_PRONOUNS = { nosotros: ['nosotras'], vosotros: ['vosotras'] };
 const INDIRECT_OBJECT_PRONOUNS = ['me', 'te', 'le', 'nos', 'os', 'les'];

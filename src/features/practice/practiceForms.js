@@ -1,19 +1,7 @@
 import { PERSONS } from '../../services/contentSchemas';
-import { getPronoun, hasPersonalSubject, isCommand } from '../conjugation/persons';
+import { hasInanimateSubject, isCommand, THIRD_PERSONS } from '../conjugation/persons';
 
-const THIRD_PERSONS = ['el', 'ellos'];
 const COMMAND_PERSONS = PERSONS.filter((person) => person !== 'yo');
-
-/** Whether the subject of `verb` is normally a thing or nothing: gustar, ocurrir, llover. */
-export function hasInanimateSubject(verb) {
-  return verb.kind === 'gustar' || !hasPersonalSubject(verb);
-}
-
-/** Returns the pronoun that practice shows with `form`, or null for an inanimate subject. */
-export function getSubjectPronoun(verb, form) {
-  const isInanimate = hasInanimateSubject(verb) && THIRD_PERSONS.includes(form.person);
-  return isInanimate ? null : getPronoun(form.person, form.tenseId);
-}
 
 export function listFormTexts(form) {
   return [form.text, ...form.alternatives];

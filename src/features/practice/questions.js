@@ -56,11 +56,9 @@ export function findGapExample(verb, form) {
   });
 }
 
-function pickKind({ verb, form, card, example }, getRandom) {
+function pickKind({ form, card, example }, getRandom) {
   if (card.correctCount === 0) return 'choice';
-  // The clip of a gustar-type verb says "él gusta", which is not what practice teaches.
-  const canListen = form.audioUri !== null && verb.kind !== 'gustar';
-  const weights = { typing: 2, listening: canListen ? 1 : 0, gap: example ? 6 : 0 };
+  const weights = { typing: 2, listening: form.audioUri ? 1 : 0, gap: example ? 6 : 0 };
   return pickWeighted(Object.keys(weights), (kind) => weights[kind], getRandom);
 }
 
@@ -77,7 +75,7 @@ export function createQuestion({ verb, forms, card, tenseIds, hideExamples }, ge
 
   const form = pickWeighted(forms, getPersonWeight, getRandom);
   const example = findExample(form);
-  const kind = pickKind({ verb, form, card, example }, getRandom);
+  const kind = pickKind({ form, card, example }, getRandom);
   return {
     verb,
     form,

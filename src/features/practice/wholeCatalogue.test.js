@@ -2,8 +2,9 @@ import { startContentService } from '../../../tests/support/contentService';
 import { installNodeFetch } from '../../../tests/support/nodeFetch';
 import { createRandom, getSelection } from '../../../tests/support/practiceFixtures';
 import { stripAccents } from '../../utils/text';
+import { getSubjectPronoun } from '../conjugation/persons';
 import { gradeAnswer } from './grading';
-import { getSubjectPronoun, listFormTexts } from './practiceForms';
+import { listFormTexts } from './practiceForms';
 import { buildOptions } from './questions';
 
 let cells;

@@ -16,7 +16,6 @@ import {
   findSpellingChange,
   listIrregularAndAccentRanges,
 } from '../../features/practice/formChanges';
-import { hasInanimateSubject } from '../../features/practice/practiceForms';
 import { useSetting, useStores } from '../../hooks/useStores';
 import { useTenseName } from '../../hooks/useTenseName';
 import { getChangeLabel } from '../../i18n/labels';
@@ -81,7 +80,7 @@ export function FeedbackPanel({ result, onContinue }) {
   const { verdict } = result.grade;
   const clip = createQuestionClip(result.question, language);
   const verdictLabel = t(`practice.verdicts.${result.answer === '' ? 'skipped' : verdict}`);
-  const pronoun = !hasInanimateSubject(verb) && getSpokenPronoun(verb, form);
+  const pronoun = getSpokenPronoun(verb, form);
   const shouldShowNote = verb.kind === 'gustar' && verdict !== 'correct' && !hideTranslations;
 
   const announceResult = useEffectEvent(() => {

@@ -1,5 +1,5 @@
+import { getSubjectPronoun } from '../../features/conjugation/persons';
 import { createFormClip } from '../../features/playback/clips';
-import { getSubjectPronoun } from '../../features/practice/practiceForms';
 
 export const VERDICT_TONES = { correct: 'success', almost: 'warning', incorrect: 'error' };
 export const VERDICT_ICONS = { correct: 'check-bold', almost: 'alert', incorrect: 'close-thick' };
