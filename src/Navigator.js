@@ -5,7 +5,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSetting } from './hooks/useStores';
 import { AboutScreen } from './screens/AboutScreen';
-import { BACK_GESTURE_WIDTH } from './screens/Cards/Deck';
 import { CardsScreen } from './screens/Cards/CardsScreen';
 import { CollectionScreen } from './screens/CollectionScreen';
 import { CollectionSettingsScreen } from './screens/CollectionSettingsScreen';
@@ -23,7 +22,7 @@ import { PracticeScreen } from './screens/Practice/PracticeScreen';
 import { ProgressScreen } from './screens/Progress/ProgressScreen';
 import { SettingsScreen } from './screens/Settings/SettingsScreen';
 import { AddVerbsScreen, ChooseVerbScreen } from './screens/VerbPickerScreens';
-import { TRANSITION_MS } from './theme/tokens';
+import { BACK_GESTURE_WIDTH, TRANSITION_MS } from './theme/tokens';
 
 const Stack = createStackNavigator();
 

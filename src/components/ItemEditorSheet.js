@@ -108,7 +108,8 @@ export function ItemEditorSheet({ kind, item, onSaved, onClose }) {
         <TextField
           autoFocus
           label={t('items.name')}
-          value={name}
+          // Uncontrolled: a portal renders a frame late, which makes a controlled cursor jump.
+          defaultValue={item?.name}
           onChangeText={changeName}
           onSubmitEditing={saveItem}
           submitBehavior="submit"

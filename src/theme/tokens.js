@@ -78,6 +78,8 @@ export const RADIUS = { card: 22, button: 16, row: 14, chip: 12 };
 export const SCREEN_MARGIN = 16;
 export const TOUCH_TARGET = 48;
 export const MAX_CONTENT_WIDTH = 640;
+/** The strip at the left edge that belongs to the iOS back gesture, not to a swiped card. */
+export const BACK_GESTURE_WIDTH = 24;
 export const TRANSITION_MS = 240;
 export const CARD_SHADOW = { boxShadow: '0 3px 8px rgba(21, 32, 57, 0.1)' };
 

@@ -4,10 +4,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { CONTENT_COLUMN, SCREEN_MARGIN, TRANSITION_MS } from '../../theme/tokens';
-
-/** The strip at the left edge that belongs to the iOS back gesture, not to the deck. */
-export const BACK_GESTURE_WIDTH = 24;
+import {
+  BACK_GESTURE_WIDTH,
+  CONTENT_COLUMN,
+  SCREEN_MARGIN,
+  TRANSITION_MS,
+} from '../../theme/tokens';
 
 const SWIPE_START_DISTANCE = 16;
 const SCROLL_START_DISTANCE = 12;
