@@ -10,6 +10,9 @@ import { createFakeContent } from './fakeContent';
 
 const isBrowser = Platform.OS === 'web';
 
+// A browser would drag a card's picture instead of letting the deck follow the mouse.
+if (isBrowser) document.addEventListener('dragstart', (event) => event.preventDefault());
+
 // The service runs on the computer that serves the bundle. A static export of the preview, as the
 // end-to-end tests use, has no port of its own for it and shares the service's origin.
 function getContentUrl() {

@@ -1,20 +1,19 @@
 // Tests app.json and plugins/ through the Android and iOS projects that `expo prebuild` generates.
 import assert from 'node:assert/strict';
-import { cp, readFile, rm } from 'node:fs/promises';
+import { cp, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { after, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 
 import configPlugins from 'expo/config-plugins.js';
 
-import { PROJECT_ROOT, runExpo } from '../support/expoCli.js';
+import { PROJECT_ROOT, reserveOutputDirectory, runExpo } from '../support/expoCli.js';
 import { listLibraryManifestPaths } from './linkedLibraries.js';
 
 const { AndroidConfig, XML } = configPlugins;
 
 // A copy, so that the developer's own android/ and ios/ stay untouched.
-const projectDirectory = path.join(PROJECT_ROOT, 'dist', `prebuild-${process.pid}`);
+const projectDirectory = reserveOutputDirectory('prebuild');
 const resolvePath = (filePath) => path.join(projectDirectory, filePath);
-after(() => rm(projectDirectory, { recursive: true, force: true }));
 
 for (const name of ['app.json', 'assets', 'package.json', 'plugins']) {
   await cp(path.join(PROJECT_ROOT, name), resolvePath(name), { recursive: true });

@@ -52,8 +52,8 @@ export const SETTINGS_SCENES = {
   },
   about: { steps: [openAbout, steps.waitForMessage('about.notes.voice.title')] },
   'about-end': { steps: [openAbout, steps.scrollToHeading('about.creditsTitle')] },
-  licences: { steps: [openLicences, steps.waitForControl('@expo/vector-icons')] },
+  licences: { steps: [openLicences, steps.waitForControl('Fluent Emoji')] },
   'licences-sheet': {
-    steps: [openLicences, steps.tapControl('@expo/vector-icons'), steps.waitForRole('dialog')],
+    steps: [openLicences, steps.tapControl('Fluent Emoji'), steps.waitForRole('dialog')],
   },
 };

@@ -103,7 +103,6 @@ export async function startEnvironment() {
   async function close() {
     await browser.close();
     await service.close();
-    await preview.remove();
   }
 
   return { browser, openApp, fetchJson, close };

@@ -29,7 +29,7 @@ export function listHorizontalOverflows() {
     );
 
   return [
-    ...listShown('[dir="auto"]').filter((text) => checkOverflows(getTextBounds(text), text)),
+    ...listShown('[dir]').filter((text) => checkOverflows(getTextBounds(text), text)),
     ...listShown('button, input, [tabindex="0"]').filter((control) =>
       checkOverflows(control.getBoundingClientRect(), control.parentElement),
     ),

@@ -1,13 +1,11 @@
 import { existsSync } from 'node:fs';
-import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { PROJECT_ROOT, runExpo } from './expoCli.js';
+import { PROJECT_ROOT, reserveOutputDirectory, runExpo } from './expoCli.js';
 
-/** Exports the browser preview into a directory of this process, which `remove` deletes. */
 export async function buildPreview() {
   const projectDirectory = path.join(PROJECT_ROOT, 'dev');
-  const outputDirectory = path.join(projectDirectory, 'dist', `preview-${process.pid}`);
+  const outputDirectory = reserveOutputDirectory('preview', projectDirectory);
   await runExpo(['export', '--platform', 'web', '--output-dir', outputDirectory], {
     projectDirectory,
   });
@@ -25,7 +23,5 @@ export async function buildPreview() {
         (url) => existsSync(getFilePath(url)),
         (route) => route.fulfill({ path: getFilePath(new URL(route.request().url())) }),
       ),
-
-    remove: () => rm(outputDirectory, { recursive: true }),
   };
 }
