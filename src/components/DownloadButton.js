@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Circle } from 'react-native-progress';
+import Svg, { Circle } from 'react-native-svg';
 import { useStore } from 'zustand';
 
 import { useStores, useStoreState } from '../hooks/useStores';
@@ -9,20 +9,23 @@ import { TOUCH_TARGET } from '../theme/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
+const RING = { cx: 12, cy: 12, r: 10 };
+const RING_LENGTH = 2 * Math.PI * RING.r;
+
 function DownloadProgress({ verbId }) {
   const colors = useColors();
   const { downloads } = useStores();
   const fraction = useStore(downloads.progress, (fractions) => fractions[verbId] ?? 0);
   return (
-    <Circle
-      progress={fraction}
-      animated={false}
-      size={24}
-      thickness={4}
-      borderWidth={0}
-      color={colors.primary}
-      unfilledColor={colors.outline}
-    />
+    <Svg width={24} height={24} fill="none" strokeWidth={4}>
+      <Circle {...RING} stroke={colors.outline} />
+      <Circle
+        {...RING}
+        stroke={colors.primary}
+        strokeDasharray={[fraction * RING_LENGTH, RING_LENGTH]}
+        transform="rotate(-90 12 12)"
+      />
+    </Svg>
   );
 }
 

@@ -24,6 +24,7 @@ function MiniPlayerBar({ session }) {
   if (!RESUMABLE_STATUSES.includes(status)) return null;
 
   const isPlaying = status === 'playing';
+  const title = step?.metadata.title ?? t('player.continueListening');
 
   function openPlayer() {
     if (status === 'idle') tensePlayer.play();
@@ -33,11 +34,15 @@ function MiniPlayerBar({ session }) {
   return (
     <View style={styles.column}>
       <View style={[styles.bar, { backgroundColor: colors.primary }]}>
-        <Touchable aria-label={t('player.open')} onPress={openPlayer} style={styles.main}>
+        <Touchable
+          aria-label={`${t('player.open')}, ${title}, ${tenseName}`}
+          onPress={openPlayer}
+          style={styles.main}
+        >
           {verb && <VerbImage verb={verb} size={40} />}
           <View style={styles.texts}>
             <Text variant="bodyStrong" color="onPrimary" numberOfLines={3}>
-              {step?.metadata.title ?? t('player.continueListening')}
+              {title}
             </Text>
             <Text variant="caption" color="onPrimary" numberOfLines={1}>
               {tenseName}

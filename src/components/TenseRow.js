@@ -20,7 +20,7 @@ export function TenseRow({ tense, onPress }) {
     >
       <View style={styles.texts}>
         <Text variant="bodyStrong">{name}</Text>
-        <Text variant="caption" color="textSecondary" isSpanish>
+        <Text aria-hidden variant="caption" color="textSecondary">
           {tense.sample}
         </Text>
       </View>

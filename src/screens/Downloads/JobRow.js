@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { DownloadButton } from '../../components/DownloadButton';
 import { IconButton } from '../../components/IconButton';
@@ -44,7 +45,7 @@ export const JobRow = memo(function JobRow({ verbId, onOpen, onRemove }) {
   const isStored = isDownloaded(job);
 
   const actions = (
-    <>
+    <View style={!canRetry(job) && styles.sideBySide}>
       {canRetry(job) && (
         <IconButton
           icon="refresh"
@@ -61,7 +62,7 @@ export const JobRow = memo(function JobRow({ verbId, onOpen, onRemove }) {
         })}
         onPress={() => onRemove(verb)}
       />
-    </>
+    </View>
   );
   return (
     <VerbRow
@@ -71,4 +72,9 @@ export const JobRow = memo(function JobRow({ verbId, onOpen, onRemove }) {
       onPress={() => onOpen(verbId)}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  // A row with an error is tall, and stacks its buttons to leave room for the reason.
+  sideBySide: { flexDirection: 'row' },
 });

@@ -28,15 +28,15 @@ function CollectionTile({ collection, onPress }) {
       onPress={onPress}
       style={[styles.tile, { backgroundColor: colors[`${tone}Background`] }]}
     >
+      <Text variant="captionStrong" color={`${tone}Text`} numberOfLines={3}>
+        {name}
+      </Text>
       <View style={styles.tileTop}>
         <Text variant="hero" color={`${tone}Text`}>
           {count}
         </Text>
         <Icon name={getItemIcon('collections', collection)} size={20} color={`${tone}Text`} />
       </View>
-      <Text variant="captionStrong" color={`${tone}Text`} numberOfLines={2}>
-        {name}
-      </Text>
     </Touchable>
   );
 }
@@ -96,7 +96,9 @@ const styles = StyleSheet.create({
   tile: {
     minWidth: 94,
     maxWidth: 220,
-    justifyContent: 'flex-start',
+    // The name comes first for screen readers, and stands under the count.
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
     paddingHorizontal: 12,
     paddingVertical: 8,
     borderRadius: RADIUS.button,

@@ -84,7 +84,7 @@ function SessionScreen({ session }) {
       footer={footer}
     >
       {isActive ? (
-        <ScrollView contentContainerStyle={[LIST_CONTENT_STYLE, styles.content]}>
+        <ScrollView tabIndex={0} contentContainerStyle={[LIST_CONTENT_STYLE, styles.content]}>
           {step ? <NowPlayingCard verb={verb} step={step} session={session} /> : <LoadingState />}
         </ScrollView>
       ) : (
