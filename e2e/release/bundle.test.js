@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
-import { readFile, rm, stat } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { after, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 
-import { PROJECT_ROOT, runExpo } from '../support/expoCli.js';
+import { reserveOutputDirectory, runExpo } from '../support/expoCli.js';
 
 const PLATFORMS = ['android', 'ios'];
 const CONTENT_URL = 'https://content.verbena.invalid';
-const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'dist', `release-${process.pid}`);
+const OUTPUT_DIRECTORY = reserveOutputDirectory('release');
 
 const readOutput = (fileName) => readFile(path.join(OUTPUT_DIRECTORY, fileName), 'utf8');
 
@@ -27,8 +27,6 @@ function exportBundles(contentUrl) {
     { environment: { EXPO_PUBLIC_CONTENT_URL: contentUrl } },
   );
 }
-
-after(() => rm(OUTPUT_DIRECTORY, { recursive: true, force: true }));
 
 await exportBundles(CONTENT_URL);
 const { fileMetadata } = JSON.parse(await readOutput('metadata.json'));

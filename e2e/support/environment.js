@@ -100,10 +100,10 @@ export async function startEnvironment() {
     return app;
   }
 
-  async function close() {
+  async function stopEnvironment() {
     await browser.close();
     await service.close();
   }
 
-  return { browser, openApp, fetchJson, close };
+  return { browser, openApp, fetchJson, close: stopEnvironment };
 }

@@ -29,7 +29,9 @@ export function listHorizontalOverflows() {
     );
 
   return [
-    ...listShown('[dir]').filter((text) => checkOverflows(getTextBounds(text), text)),
+    ...listShown('[dir]').filter(
+      (text) => text.textContent && checkOverflows(getTextBounds(text), text),
+    ),
     ...listShown('button, input, [tabindex="0"]').filter((control) =>
       checkOverflows(control.getBoundingClientRect(), control.parentElement),
     ),
