@@ -15,6 +15,7 @@ import { GroupScreen } from './screens/GroupScreen';
 import { HomeScreen } from './screens/Home/HomeScreen';
 import { LanguagePickerScreen } from './screens/LanguagePickerScreen';
 import { LibraryScreen } from './screens/Library/LibraryScreen';
+import { LicencesScreen } from './screens/Licences/LicencesScreen';
 import { OrganizerScreen } from './screens/OrganizerScreen';
 import { PlayerScreen } from './screens/Player/PlayerScreen';
 import { PlaylistScreen } from './screens/PlaylistScreen';
@@ -71,6 +72,7 @@ export function Navigator() {
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Downloads" component={DownloadsScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="Licences" component={LicencesScreen} />
           </>
         ) : (
           <Stack.Screen name="LanguagePicker" component={LanguagePickerScreen} />

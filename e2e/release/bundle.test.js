@@ -3,30 +3,16 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, test } from 'node:test';
 
-import { reserveOutputDirectory, runExpo } from '../support/expoCli.js';
-
-const PLATFORMS = ['android', 'ios'];
-const CONTENT_URL = 'https://content.verbena.invalid';
-const OUTPUT_DIRECTORY = reserveOutputDirectory('release');
-
-const readOutput = (fileName) => readFile(path.join(OUTPUT_DIRECTORY, fileName), 'utf8');
-
-// Without bytecode, because the Hermes compiler is not built for every host.
-function exportBundles(contentUrl) {
-  const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  return runExpo(
-    [
-      'export',
-      ...platformArguments,
-      '--no-bytecode',
-      '--source-maps',
-      '--dump-assetmap',
-      '--output-dir',
-      OUTPUT_DIRECTORY,
-    ],
-    { environment: { EXPO_PUBLIC_CONTENT_URL: contentUrl } },
-  );
-}
+import {
+  CONTENT_URL,
+  exportBundles,
+  LICENCES_PATH,
+  listBundledPackages,
+  listSources,
+  OUTPUT_DIRECTORY,
+  PLATFORMS,
+  readOutput,
+} from './releaseBundles.js';
 
 await exportBundles(CONTENT_URL);
 const { fileMetadata } = JSON.parse(await readOutput('metadata.json'));
@@ -37,7 +23,7 @@ for (const platform of PLATFORMS) {
 
   describe(`${platform} release bundle`, () => {
     test('holds no project file outside index.js, app.json, src/ and assets/', async () => {
-      const { sources } = JSON.parse(await readOutput(`${bundle}.map`));
+      const sources = await listSources(platform);
       const projectSources = sources.filter((source) => /^\/(?!node_modules\/)/.test(source));
 
       assert.ok(projectSources.includes('/src/App.js'));
@@ -72,6 +58,16 @@ for (const platform of PLATFORMS) {
     });
   });
 }
+
+test('the app lists the licence of every bundled package; `npm run licences` updates it', async () => {
+  const { entries } = JSON.parse(await readFile(LICENCES_PATH, 'utf8'));
+
+  const unlistedPackages = (await listBundledPackages()).filter(
+    ({ name }) => !entries.some((entry) => entry.name === name),
+  );
+
+  assert.deepEqual(unlistedPackages, []);
+});
 
 describe('a release bundle is refused', () => {
   for (const contentUrl of [

@@ -14,13 +14,13 @@ export function TenseRow({ tense, onPress }) {
   const name = getTenseName(tense, i18n.language);
   return (
     <Touchable
-      aria-label={t('player.playTense', { tense: name })}
+      aria-label={`${t('player.playTense', { tense: name })}, ${tense.sample}`}
       onPress={onPress}
       style={rowStyle}
     >
       <View style={styles.texts}>
         <Text variant="bodyStrong">{name}</Text>
-        <Text aria-hidden variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" isSpanish>
           {tense.sample}
         </Text>
       </View>

@@ -34,10 +34,7 @@ export function VerbImage({ verb, size, style }) {
       aria-hidden
       style={[styles.frame, shape, { backgroundColor: colors.infoBackground }, style]}
     >
-      <Text variant={size ? 'title' : 'display'} color="infoText">
-        {verb.infinitive[0]}
-      </Text>
-      {uri && (
+      {uri ? (
         <Image
           source={{ uri }}
           recyclingKey={verb.id}
@@ -45,6 +42,10 @@ export function VerbImage({ verb, size, style }) {
           onError={() => setFailedUris([...failedUris, uri])}
           style={StyleSheet.absoluteFill}
         />
+      ) : (
+        <Text variant={size ? 'title' : 'display'} color="infoText">
+          {verb.infinitive[0]}
+        </Text>
       )}
     </View>
   );

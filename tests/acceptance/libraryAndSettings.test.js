@@ -244,7 +244,7 @@ describe('Settings', () => {
     await selectOption('Pause after each form', '4 s');
     await selectOption('Speed', '0.75×');
 
-    await pressControls('Back', 'Play: Present');
+    await pressControls('Back', /^Play: Present,/);
 
     expect(screen.getByRole('button', { name: 'Repeat, 3×' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Pause, 4 s' })).toBeOnTheScreen();

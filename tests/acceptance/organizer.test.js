@@ -57,7 +57,7 @@ async function submitName(name, buttonName = 'Create') {
 }
 
 async function playPresent(device) {
-  await pressControls('Listen', 'Play: Present');
+  await pressControls('Listen', /^Play: Present,/);
   await finishAllClipsInApp(device);
   return listPlayedTitles(device.videoPlayer);
 }

@@ -258,7 +258,7 @@ describe('Tense player', () => {
       settings: { gapSeconds: 0, ...settings },
     });
     await openCollection('New');
-    await pressControls('Listen', 'Play: Preterite', 'Player options');
+    await pressControls('Listen', /^Play: Preterite,/, 'Player options');
     await selectOption('Repeat', '2×');
     await closeSheet();
     await finishAllClipsInApp(device);

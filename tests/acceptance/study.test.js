@@ -303,7 +303,7 @@ describe('The player', () => {
   async function launchPlayer({ verbIds = VERB_IDS, settings } = {}, deviceOptions) {
     const seed = { verbIds, settings: { gapSeconds: 0, defaultPresetId: 'yoTu', ...settings } };
     const device = await launchSeededApp(seed, deviceOptions);
-    await pressControl('Play: Present');
+    await pressControl(/^Play: Present,/);
     return device;
   }
 
@@ -378,7 +378,7 @@ describe('The player', () => {
     await pressControl('All my verbs');
     await pressControl(/^Hard/, 'radio');
 
-    await pressControl('Play: Present');
+    await pressControl(/^Play: Present,/);
 
     expect(getHeading('Nothing to play')).toBeOnTheScreen();
     expect(screen.getByText('There are no downloaded verbs here yet.')).toBeOnTheScreen();
