@@ -10,7 +10,8 @@ import { createJournal } from './journal';
 export const FORMAT_VERSION = 1;
 export const QUARANTINE_PREFIX = 'quarantine/';
 
-const READ_BATCH_SIZE = 100;
+// Validating a batch is one task, which must stay short even for practice records of 21 tenses.
+const READ_BATCH_SIZE = 50;
 const envelopeSchema = z.object({ version: z.int().min(1), data: z.unknown().optional() });
 
 function serializeRecord(data) {
