@@ -1,11 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useStoreState } from './useStores';
+import { useStores, useStoreState } from './useStores';
 
-/** Returns an organizer item. A deleted one keeps its last value, for its screen's exit animation. */
+/**
+ * Returns an organizer item. It keeps its last value while its screen is covered, so that marking a
+ * card does not render the list beneath, and once it is deleted, for the screen's exit animation.
+ */
 export function useItem(kind, id) {
-  const item = useStoreState('organizer', (state) => state[kind][id]);
-  const [lastItem, setLastItem] = useState(item);
+  const { organizer } = useStores();
+  const isFocused = useIsFocused();
+  const item = useStoreState('organizer', (state) => (isFocused ? state[kind][id] : undefined));
+  const [lastItem, setLastItem] = useState(() => organizer.getState()[kind][id]);
   if (item && item !== lastItem) setLastItem(item);
   return item ?? lastItem;
 }

@@ -3,6 +3,8 @@ import { DateTime } from 'luxon';
 // A date is a day of the learner's calendar as "YYYY-MM-DD". Arithmetic on dates runs in UTC, where
 // every day has 24 hours, so time zone and daylight saving changes cannot affect it.
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+
 export function parseDate(date) {
   return DateTime.fromISO(date, { zone: 'utc' });
 }
@@ -15,8 +17,9 @@ export function getMsUntilNextDate(nowMs) {
   return DateTime.fromMillis(nowMs).endOf('day').toMillis() + 1 - nowMs;
 }
 
+// Without Luxon, which is far slower: Home calls this once for each day of the streak.
 export function addDays(date, dayCount) {
-  return parseDate(date).plus({ days: dayCount }).toISODate();
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function countDaysBetween(startDate, endDate) {

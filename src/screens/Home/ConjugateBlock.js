@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,16 +14,24 @@ import { Touchable } from '../../components/Touchable';
 import { TranslationText } from '../../components/Translation';
 import { VerbImage } from '../../components/VerbImage';
 import { translateVerb } from '../../features/conjugation/translations';
-import { useSetting, useStoreState, useUpdateSettings } from '../../hooks/useStores';
+import { useSetting, useStores, useStoreState, useUpdateSettings } from '../../hooks/useStores';
 import { useSummary } from '../../hooks/useSummary';
 
 /** Returns the chosen verb while it is among the learner's, and otherwise their first one. */
 function useHomeVerbId() {
   const chosenId = useSetting('homeVerbId');
-  return useStoreState('downloads', ({ isLoaded, jobs, downloadedVerbIds }) => {
+  const { settings } = useStores();
+  const verbId = useStoreState('downloads', ({ isLoaded, jobs, downloadedVerbIds }) => {
     if (!isLoaded || jobs[chosenId]) return chosenId;
     return downloadedVerbIds[0] ?? Object.keys(jobs)[0] ?? null;
   });
+
+  // Once stored, it enables Start before the jobs are loaded. A failed write only loses that.
+  useEffect(() => {
+    if (verbId !== chosenId) settings.update({ homeVerbId: verbId }).catch(() => {});
+  }, [settings, verbId, chosenId]);
+
+  return verbId;
 }
 
 function ChosenVerb({ verbId }) {
