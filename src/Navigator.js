@@ -5,7 +5,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSetting } from './hooks/useStores';
 import { AboutScreen } from './screens/AboutScreen';
+import { AddVerbsScreen } from './screens/AddVerbsScreen';
 import { CardsScreen } from './screens/Cards/CardsScreen';
+import { ChooseVerbScreen } from './screens/ChooseVerbScreen';
 import { CollectionScreen } from './screens/CollectionScreen';
 import { CollectionSettingsScreen } from './screens/CollectionSettingsScreen';
 import { ConjugationScreen } from './screens/Conjugation/ConjugationScreen';
@@ -22,7 +24,6 @@ import { PlaylistScreen } from './screens/PlaylistScreen';
 import { PracticeScreen } from './screens/Practice/PracticeScreen';
 import { ProgressScreen } from './screens/Progress/ProgressScreen';
 import { SettingsScreen } from './screens/Settings/SettingsScreen';
-import { AddVerbsScreen, ChooseVerbScreen } from './screens/VerbPickerScreens';
 import { BACK_GESTURE_WIDTH, TRANSITION_MS } from './theme/tokens';
 
 const Stack = createStackNavigator();

@@ -36,7 +36,12 @@ const ASSET_NOTICES = [
 ];
 
 await exportBundles(CONTENT_URL);
-const notices = [...ASSET_NOTICES, ...(await listBundledPackages()).map(describePackage)];
+// Licence files are wrapped at 80 columns, which a phone would wrap again.
+const joinWrappedLines = (text) => text.replace(/(?<=^.{60,})\n[ \t]*(?=\S)/gm, ' ');
+
+const notices = [...ASSET_NOTICES, ...(await listBundledPackages()).map(describePackage)].map(
+  (notice) => ({ ...notice, text: joinWrappedLines(notice.text) }),
+);
 const texts = [...new Set(notices.map((notice) => notice.text))];
 const entries = notices.map(({ name, licence, text }) => ({
   name,

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { removeVerb, sortItems } from '../features/organizer/itemRules';
-import { addVerbs } from '../features/organizer/membershipRules';
+import { sortItems } from '../features/organizer/itemRules';
 import { useOrganizerActions } from '../hooks/useOrganizerActions';
 import { useStoreState } from '../hooks/useStores';
 import { getItemName } from '../i18n/labels';
@@ -15,14 +14,8 @@ import { Text } from './Text';
 
 function KindSection({ kind, verbIds, onCreate }) {
   const { t } = useTranslation();
-  const { applyChange } = useOrganizerActions();
+  const { toggleVerbs } = useOrganizerActions();
   const items = useStoreState('organizer', (state) => state[kind]);
-
-  const addAll = (id) => applyChange((state) => addVerbs(state, kind, id, verbIds));
-  const removeAll = (id) =>
-    applyChange((state) =>
-      verbIds.reduce((nextState, verbId) => removeVerb(nextState, kind, id, verbId), state),
-    );
 
   return (
     <>
@@ -37,7 +30,7 @@ function KindSection({ kind, verbIds, onCreate }) {
             title={getItemName(t, item)}
             leading={<ItemIcon kind={kind} item={item} />}
             isChecked={hasAll}
-            onPress={() => (hasAll ? removeAll(item.id) : addAll(item.id))}
+            onPress={() => toggleVerbs(kind, item.id, verbIds)}
           />
         );
       })}
@@ -49,14 +42,14 @@ function KindSection({ kind, verbIds, onCreate }) {
 /** Adds `verbIds` to collections and playlists, or takes them out, with each tap. */
 export function AddToSheet({ verbIds, onClose }) {
   const { t } = useTranslation();
-  const { applyChange } = useOrganizerActions();
+  const { toggleVerbs } = useOrganizerActions();
   const [newItemKind, setNewItemKind] = useState(null);
 
   if (newItemKind) {
     return (
       <ItemEditorSheet
         kind={newItemKind}
-        onSaved={(id) => applyChange((state) => addVerbs(state, newItemKind, id, verbIds))}
+        onSaved={(id) => toggleVerbs(newItemKind, id, verbIds)}
         onClose={() => setNewItemKind(null)}
       />
     );

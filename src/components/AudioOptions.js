@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { GAP_SECONDS, REPEAT_COUNTS, SPEEDS } from '../features/settings/settingsSchema';
-import { formatSpeed } from '../i18n/labels';
+import { formatRepeatCount, formatSpeed } from '../i18n/labels';
 import { ChoiceField } from './Field';
 
 /** Repeat, pause and speed, for the player and for its defaults in Settings. */
@@ -12,7 +12,7 @@ export function AudioOptions({ values, onChange }) {
       <ChoiceField
         label={t('player.repeat')}
         values={REPEAT_COUNTS}
-        formatValue={(count) => `${count}×`}
+        formatValue={formatRepeatCount}
         value={values.repeatCount}
         onChange={(repeatCount) => onChange({ repeatCount })}
       />

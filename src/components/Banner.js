@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A tinted line of news above a list; tappable when it has `onPress`. */
+/** A tinted status message above a list; tappable when it has `onPress`. */
 export function Banner({
   message,
   tone,

@@ -26,7 +26,7 @@ export function EmptyCard({ illustration, title, message, isInsideCard, children
   const Container = isInsideCard ? View : Card;
   return (
     <Container style={[styles.content, !isInsideCard && styles.card]}>
-      <View aria-hidden>
+      <View aria-hidden style={styles.illustrationFrame}>
         <Image
           source={ILLUSTRATIONS[illustration]}
           contentFit="cover"
@@ -70,7 +70,8 @@ const styles = StyleSheet.create({
   page: { ...CONTENT_COLUMN, flexGrow: 1, justifyContent: 'center', padding: SCREEN_MARGIN },
   content: { gap: 12 },
   card: { padding: 20 },
-  illustration: { width: '100%', aspectRatio: 1.7, maxHeight: 300, borderRadius: RADIUS.button },
+  illustrationFrame: { width: '100%', maxWidth: 510, alignSelf: 'center' },
+  illustration: { width: '100%', aspectRatio: 1.7, borderRadius: RADIUS.button },
   title: { marginTop: 8 },
   message: { marginBottom: 4 },
 });

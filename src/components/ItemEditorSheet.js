@@ -10,6 +10,7 @@ import {
 } from '../features/collections/collectionRules';
 import { renameItem } from '../features/organizer/itemRules';
 import { createGroup, createPlaylist } from '../features/playlists/playlistRules';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useStores } from '../hooks/useStores';
 import { useColors } from '../theme/themes';
 import { getColorTone } from '../theme/tones';
@@ -72,6 +73,8 @@ export function ItemEditorSheet({ kind, item, onSaved, onClose }) {
   const [errorCode, setErrorCode] = useState(null);
   // A ref, because a second tap can arrive before the next render.
   const isSaving = useRef(false);
+  const errorMessage = errorCode && t(`errors.${errorCode}`);
+  useAnnouncement(errorMessage);
   const isCollection = kind === 'collections';
 
   async function saveItem() {
@@ -117,8 +120,8 @@ export function ItemEditorSheet({ kind, item, onSaved, onClose }) {
           borderColor={errorCode ? 'errorText' : undefined}
         />
         {errorCode && (
-          <Text role="alert" aria-live="polite" variant="caption" color="errorText">
-            {t(`errors.${errorCode}`)}
+          <Text role="alert" variant="caption" color="errorText">
+            {errorMessage}
           </Text>
         )}
       </Field>

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useStores, useStoreState } from '../hooks/useStores';
 import { useColors } from '../theme/themes';
 import { RADIUS, TOUCH_TARGET } from '../theme/tokens';
@@ -18,13 +19,13 @@ export function NoticeBar() {
   const { notices } = useStores();
   const notice = useStoreState('notices', (state) => state.notice);
   const message = notice && t(notice.messageKey, notice.values);
+  useAnnouncement(message);
 
   useEffect(() => {
     if (!notice) return undefined;
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(notices.dismissNotice, VISIBLE_MS);
     return () => clearTimeout(timer);
-  }, [notice, notices, message]);
+  }, [notice, notices]);
 
   if (!notice) return null;
 

@@ -8,16 +8,16 @@ import { IconButton } from './IconButton';
 import { MenuSheet } from './MenuSheet';
 import { LIST_CONTENT_STYLE } from './Screen';
 
-export const DRAG_DELAY_MS = 200;
+const DRAG_DELAY_MS = 200;
 
 /** Hold it to drag its row; tap it for a menu with the same moves, and `extraActions`. */
-export function ReorderHandle({ name, index, count, onMove, extraActions = [] }) {
+export function ReorderHandle({ name, index, itemCount, onMove, extraActions = [] }) {
   const { t } = useTranslation();
   const startDrag = useReorderableDrag();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const actions = [
     index > 0 && { title: t('items.moveUp'), icon: 'arrow-up', onPress: () => onMove(index - 1) },
-    index < count - 1 && {
+    index < itemCount - 1 && {
       title: t('items.moveDown'),
       icon: 'arrow-down',
       onPress: () => onMove(index + 1),

@@ -39,6 +39,6 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADIUS.row },
-  segment: { flexGrow: 1, flexShrink: 1, padding: 3, minWidth: 40 },
+  segment: { flexGrow: 1, flexShrink: 1, padding: 3 },
   thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS.chip, paddingHorizontal: 4 },
 });

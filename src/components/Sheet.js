@@ -1,12 +1,12 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { useColors } from '../theme/themes';
-import { CONTENT_COLUMN, RADIUS, SCREEN_MARGIN } from '../theme/tokens';
+import { MAX_CONTENT_WIDTH, RADIUS, SCREEN_MARGIN } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { NoticeBar } from './NoticeBar';
 import { Text } from './Text';
@@ -24,7 +24,13 @@ export function SheetHost({ children }) {
   return (
     <SetOpenSheetCountContext value={setOpenCount}>
       <OpenSheetCountContext value={openCount}>
-        <View aria-hidden={openCount > 0} inert={openCount > 0} style={styles.host}>
+        {/* Without `collapsable`, each change of aria-hidden would re-parent every native screen. */}
+        <View
+          collapsable={false}
+          aria-hidden={openCount > 0}
+          inert={openCount > 0}
+          style={styles.host}
+        >
           {children}
         </View>
       </OpenSheetCountContext>
@@ -49,6 +55,8 @@ export function Sheet({ title, onClose, footer, children }) {
     return () => setOpenCount((count) => count - 1);
   }, [setOpenCount]);
 
+  // Paper applies `maxWidth` to an inner layer on iOS, so the width is computed.
+  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   const paddingBottom = insets.bottom + keyboardHeight + SCREEN_MARGIN;
   return (
     <Portal>
@@ -57,7 +65,10 @@ export function Sheet({ title, onClose, footer, children }) {
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.close')}
         style={styles.wrapper}
-        contentContainerStyle={[styles.sheet, { backgroundColor: colors.surface, paddingBottom }]}
+        contentContainerStyle={[
+          styles.sheet,
+          { backgroundColor: colors.surface, width, paddingBottom },
+        ]}
       >
         <View role="dialog" aria-label={title} style={styles.dialog}>
           <View style={styles.header}>
@@ -83,7 +94,7 @@ const styles = StyleSheet.create({
   host: { flex: 1 },
   wrapper: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: 24 },
   sheet: {
-    ...CONTENT_COLUMN,
+    alignSelf: 'center',
     flexShrink: 1,
     maxHeight: '100%',
     borderTopLeftRadius: RADIUS.card,

@@ -38,14 +38,14 @@ export function SpeakerButton({ clip }) {
  * A row that plays `clip` when tapped. `tint` names a background token; `hint` is what a screen
  * reader says after the Spanish.
  */
-export function SpeakableRow({ clip, tint, hint, leading, style, children }) {
+export function SpeakableRow({ clip, alternatives = [], tint, hint, leading, style, children }) {
   const { t } = useTranslation();
   const colors = useColors();
   const rowStyle = useRowStyle();
   const { isPlaying, isAvailable, playClip } = useClip(clip);
   return (
     <Touchable
-      aria-label={clip.text}
+      aria-label={[clip.text, ...alternatives].join(', ')}
       accessibilityHint={isAvailable ? hint : t('audio.unavailable')}
       onPress={playClip}
       style={[
@@ -79,5 +79,6 @@ export function SpeakableRow({ clip, tint, hint, leading, style, children }) {
 const styles = StyleSheet.create({
   button: { alignItems: 'center' },
   row: { gap: 6, paddingVertical: 6 },
-  content: { flexGrow: 1, flexShrink: 1 },
+  // With `flexGrow`, Yoga measures a wrapping row of these as one line more than it draws.
+  content: { flexShrink: 1, marginRight: 'auto' },
 });

@@ -6,10 +6,6 @@ import { Text } from './Text';
 
 const MIN_TILE_WIDTH = 100;
 
-export function formatPercent(fraction, language) {
-  return fraction.toLocaleString(language, { style: 'percent' });
-}
-
 /** Shows each of `tiles`, a `{ label, value, tone }`, as a tinted figure. */
 export function StatTiles({ tiles }) {
   const colors = useColors();

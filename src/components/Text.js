@@ -6,7 +6,7 @@ import { TYPOGRAPHY } from '../theme/tokens';
 // Type that is large already grows less, as in both platforms' own text styles.
 const MAX_FONT_SCALES = { display: 1, hero: 1.3, title: 1.5 };
 
-/** Props that make a screen reader pronounce an element as Spanish. */
+/** Props that mark an element as Spanish. React Native passes a language to VoiceOver only. */
 export const SPANISH_PROPS = { accessibilityLanguage: 'es-ES', lang: 'es' };
 
 /** The app's only text component. `color` names a colour token. */

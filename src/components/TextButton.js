@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A quiet action beside a title. */
+/** A button without a background, for a secondary action. */
 export function TextButton({ label, color = 'accent', icon, trailingIcon, style, ...props }) {
   return (
     <Touchable aria-label={label} style={[styles.button, style]} {...props}>

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
-import { useColors } from '../theme/themes';
 import { FONTS, RADIUS, TOUCH_TARGET } from '../theme/tokens';
 
 /** A one-line input. `borderColor` names a colour token and overrides the focus colour. */
 export function TextField({ label, leading, trailing, borderColor, inputStyle, ref, ...props }) {
-  const colors = useColors();
+  const { colors, dark: isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const frameColors = {
     backgroundColor: colors.rowBackground,
@@ -20,6 +20,7 @@ export function TextField({ label, leading, trailing, borderColor, inputStyle, r
         aria-label={label}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textSecondary}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
         cursorColor={colors.accent}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -53,5 +53,5 @@ export function VerbImage({ verb, size, style }) {
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
-  picture: { width: '100%', aspectRatio: 1.7, maxHeight: 340, borderRadius: RADIUS.button },
+  picture: { width: '100%', aspectRatio: 1.7, borderRadius: RADIUS.button },
 });

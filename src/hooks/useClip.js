@@ -1,6 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
-
 import { selectActiveStep } from '../features/playback/clipPlayer';
 import { useStores, useStoreState } from './useStores';
 
@@ -23,11 +20,4 @@ export function useClip(clip) {
   }
 
   return { isPlaying, isAvailable, playClip };
-}
-
-/** Stops tapped audio when the screen loses focus or `key` changes. */
-export function useStopClipsOnLeave(key) {
-  const { clipPlayer } = useStores();
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- a new `key` must run the clean-up
-  useFocusEffect(useCallback(() => clipPlayer.stop, [clipPlayer, key]));
 }

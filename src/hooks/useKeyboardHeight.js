@@ -9,7 +9,9 @@ const EVENT_PREFIX = Platform.OS === 'ios' ? 'keyboardWill' : 'keyboardDid';
  * window is not resized, so every view that holds a field makes room itself.
  */
 export function useKeyboardHeight(bottomInset) {
-  const [height, setHeight] = useState(0);
+  const [height, setHeight] = useState(() =>
+    Keyboard.isVisible() ? Keyboard.metrics().height : 0,
+  );
 
   useEffect(() => {
     const subscriptions = [

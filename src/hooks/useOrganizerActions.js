@@ -1,15 +1,12 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addToCollection, findMark } from '../features/collections/collectionRules';
-import { deleteItem, removeVerb } from '../features/organizer/itemRules';
+import { appendVerbs, deleteItem, removeVerb } from '../features/organizer/itemRules';
 import { restoreItem, restoreMark, restoreVerb } from '../features/organizer/membershipRules';
 import { useStores } from './useStores';
 
-/** Returns the organizer's changes as the screens make them: failures shown, Undo offered. */
-export function useOrganizerActions() {
-  const { t } = useTranslation();
-  const { notices, organizer } = useStores();
-
+function createOrganizerActions({ notices, organizer }, t) {
   const applyChange = (applyRule) => notices.reportFailure(organizer.update(applyRule));
 
   function applyUndoableChange({ applyRule, undoRule, messageKey, values }) {
@@ -20,17 +17,36 @@ export function useOrganizerActions() {
     return notices.reportFailure(change);
   }
 
+  function markVerbs(verbIds, mark, messageKey, values) {
+    return applyUndoableChange({
+      applyRule: (state) => addToCollection(state, mark, verbIds),
+      undoRule: (state, previousState) =>
+        verbIds.reduce((nextState, verbId) => restoreMark(nextState, previousState, verbId), state),
+      messageKey,
+      values: { ...values, name: t(`collections.system.${mark}`) },
+    });
+  }
+
   return {
     applyChange,
 
-    async markVerb(verb, mark) {
-      if (findMark(organizer.getState(), verb.id) === mark) return true;
-      return applyUndoableChange({
-        applyRule: (state) => addToCollection(state, mark, [verb.id]),
-        undoRule: (state, previousState) => restoreMark(state, previousState, verb.id),
-        messageKey: 'cards.marked',
-        values: { verb: verb.infinitive, name: t(`collections.system.${mark}`) },
-      });
+    markVerb(verb, mark) {
+      if (findMark(organizer.getState(), verb.id) === mark) return;
+      markVerbs([verb.id], mark, 'cards.marked', { verb: verb.infinitive });
+    },
+
+    /** Takes `verbIds` out of a collection or playlist that holds them all, and else adds them. */
+    toggleVerbs(kind, id, verbIds) {
+      const item = organizer.getState()[kind][id];
+      if (verbIds.every((verbId) => item.verbIds.includes(verbId))) {
+        applyChange((state) =>
+          verbIds.reduce((nextState, verbId) => removeVerb(nextState, kind, id, verbId), state),
+        );
+      } else if (item.system) {
+        markVerbs(verbIds, id, 'items.movedTo');
+      } else {
+        applyChange((state) => appendVerbs(state, kind, id, verbIds));
+      }
     },
 
     removeVerb: (kind, id, verb) =>
@@ -49,4 +65,11 @@ export function useOrganizerActions() {
         values: { name: item.name },
       }),
   };
+}
+
+/** Returns the organizer's changes as the screens make them: failures shown, Undo offered. */
+export function useOrganizerActions() {
+  const { t } = useTranslation();
+  const stores = useStores();
+  return useMemo(() => createOrganizerActions(stores, t), [stores, t]);
 }

@@ -42,3 +42,11 @@ export function formatMegabytes(t, byteCount, language) {
 export function formatSpeed(speed, language) {
   return `${speed.toLocaleString(language)}×`;
 }
+
+export function formatPercent(fraction, language) {
+  return fraction.toLocaleString(language, { style: 'percent' });
+}
+
+export function formatRepeatCount(repeatCount) {
+  return `${repeatCount}×`;
+}

@@ -21,7 +21,7 @@ const TABS = {
   groups: { routeName: 'Group', illustration: 'collection' },
 };
 
-function ItemRow({ kind, id, index, count, onOpen, onEdit, onMove }) {
+function ItemRow({ kind, id, index, itemCount, onOpen, onEdit, onMove }) {
   const { t } = useTranslation();
   const rowStyle = useRowStyle();
   const { deleteItem } = useOrganizerActions();
@@ -52,7 +52,7 @@ function ItemRow({ kind, id, index, count, onOpen, onEdit, onMove }) {
       <ReorderHandle
         name={item.name}
         index={index}
-        count={count}
+        itemCount={itemCount}
         onMove={(toIndex) => onMove(id, toIndex)}
         extraActions={extraActions}
       />
@@ -98,7 +98,7 @@ export function OrganizerScreen({ navigation }) {
               kind={kind}
               id={id}
               index={index}
-              count={ids.length}
+              itemCount={ids.length}
               onOpen={openItem}
               onEdit={(item) => setEditor({ item })}
               onMove={moveItem}

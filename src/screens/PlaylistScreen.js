@@ -24,7 +24,7 @@ function PlaylistRow({ playlist, verbId, index, onMove }) {
     <ReorderHandle
       name={verb.infinitive}
       index={index}
-      count={playlist.verbIds.length}
+      itemCount={playlist.verbIds.length}
       onMove={(toIndex) => onMove(verbId, toIndex)}
       extraActions={[removeAction]}
     />

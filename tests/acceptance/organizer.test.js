@@ -75,7 +75,7 @@ describe('Names', () => {
     ]) {
       await submitName(name);
       expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-      expect(screen.getByLabelText('Name').props.value).toBe(name);
+      expect(screen.getByLabelText('Name')).toHaveDisplayValue(name);
     }
   });
 

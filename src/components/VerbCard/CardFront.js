@@ -18,7 +18,13 @@ function NonfiniteForm({ verb, formName, alternatives = [] }) {
   const clip = createNonfiniteClip(verb, formName, useSetting('translationLanguage'));
   const label = t(`verb.${formName}`);
   return (
-    <SpeakableRow clip={clip} tint="background" hint={label} style={styles.nonfiniteForm}>
+    <SpeakableRow
+      clip={clip}
+      alternatives={alternatives}
+      tint="background"
+      hint={label}
+      style={styles.nonfiniteForm}
+    >
       <Text variant="label" color="textSecondary">
         {label}
       </Text>

@@ -19,7 +19,7 @@ function FormCell({ verb, form }) {
   // The grid has no room for "usted"; the full table lists it.
   const personLabel = getPersonLabel(form.person, form.tenseId).replace(/, usted(es)?$/, '');
   return (
-    <SpeakableRow clip={clip} style={styles.cell}>
+    <SpeakableRow clip={clip} alternatives={form.alternatives} style={styles.cell}>
       {hasPersonalSubject(verb) && (
         <Text variant="badge" color="textSecondary" isSpanish style={styles.person}>
           {personLabel}

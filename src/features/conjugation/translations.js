@@ -41,9 +41,9 @@ export function listMeanings(verb, language) {
   return pickLanguage(verb.translations, language).value ?? [];
 }
 
-export function translateVerb(verb, language) {
+export function translateVerb(verb, language, meaningCount = Infinity) {
   const { value, isFallback } = pickLanguage(verb.translations, language);
-  return { text: (value ?? []).join(', '), isFallback };
+  return { text: (value ?? []).slice(0, meaningCount).join(', '), isFallback };
 }
 
 /** Without a translation of `form` itself, gives pronoun and meaning, never a guessed inflection. */
@@ -56,4 +56,9 @@ export function translateForm(verb, form, language) {
     isCommand(form.tenseId) && FORMAL_PRONOUNS_BY_LANGUAGE[language][form.person];
   const pronoun = formalPronoun || PRONOUNS_BY_LANGUAGE[language][form.person];
   return { text: `${pronoun} · ${meaning}`, isFallback: false };
+}
+
+/** Returns a translation as plain text, for places that cannot style its "EN" mark. */
+export function formatTranslation({ text, isFallback }) {
+  return isFallback ? `${text} EN` : text;
 }

@@ -20,7 +20,7 @@ import {
 } from './jobRules';
 import { createVerbTransfer } from './verbTransfer';
 
-export const JOB_PREFIX = 'download/';
+const JOB_PREFIX = 'download/';
 
 // Coarse steps keep a 130-file verb from rendering its row 130 times.
 const PROGRESS_STEP_COUNT = 20;

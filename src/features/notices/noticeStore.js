@@ -2,15 +2,13 @@ import { createStore } from 'zustand/vanilla';
 
 import { getErrorCode } from '../../utils/AppError';
 
-/** Holds the one transient message on screen: `{ id, messageKey, values, action }`. */
+/** Holds the one transient message on screen: `{ messageKey, values, action }`. */
 export function createNoticeStore() {
   const store = createStore(() => ({ notice: null }));
-  let noticeCount = 0;
 
   /** `action`, when given, is `{ labelKey, run }`. */
   function showNotice(messageKey, { values, action } = {}) {
-    noticeCount += 1;
-    store.setState({ notice: { id: noticeCount, messageKey, values, action } });
+    store.setState({ notice: { messageKey, values, action } });
   }
 
   function showError(error) {

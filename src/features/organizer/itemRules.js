@@ -20,7 +20,7 @@ export function getItem(state, kind, id) {
   return item;
 }
 
-export function putItem(state, kind, item) {
+function putItem(state, kind, item) {
   return { ...state, [kind]: { ...state[kind], [item.id]: item } };
 }
 
@@ -28,7 +28,7 @@ export function updateItem(state, kind, id, changes) {
   return putItem(state, kind, { ...getItem(state, kind, id), ...changes });
 }
 
-export function assertUserItem(item) {
+function assertUserItem(item) {
   if (item.system) throw new Error(`System collection "${item.id}" cannot be renamed or deleted`);
 }
 

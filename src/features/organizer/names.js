@@ -3,7 +3,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { AppError } from '../../utils/AppError';
 import { normalizeText } from '../../utils/text';
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 // White space, soft hyphens, zero-width characters, direction marks and variation selectors.
 const INVISIBLE_TEXT_PATTERN = /^[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe0e\ufe0f]*$/;

@@ -1,4 +1,4 @@
-export const SILENCE_BY_SECONDS = {
+const SILENCE_BY_SECONDS = {
   1: require('../../../assets/audio/silence-1.mp3'),
   2: require('../../../assets/audio/silence-2.mp3'),
   3: require('../../../assets/audio/silence-3.mp3'),

@@ -40,8 +40,8 @@ export function createPlaybackQueue(audioPlayer) {
 
   function finishProgram() {
     releasePlayer();
-    const silentStatus = outcome.hasMissingAudio ? 'unavailable' : 'empty';
-    store.setState({ status: outcome.hasPlayed ? 'finished' : silentStatus, isSeeking: false });
+    const unplayedStatus = outcome.hasMissingAudio ? 'unavailable' : 'empty';
+    store.setState({ status: outcome.hasPlayed ? 'finished' : unplayedStatus, isSeeking: false });
   }
 
   /** Returns the first playable step after `position`. A skipped clip takes its pause with it. */
@@ -92,22 +92,22 @@ export function createPlaybackQueue(audioPlayer) {
   }
 
   function recordProgress() {
-    outcome = { ...outcome, hasPlayed: true, silentItemCount: 0 };
+    outcome = { ...outcome, hasPlayed: true, unplayableItemCount: 0 };
   }
 
   /** Enters the first playable item from `startIndex` on, searching in `direction` (1 or -1). */
   async function seekItem(startIndex, { direction = 1, afterPosition = -1 } = {}) {
     if (startIndex < 0) return seekItem(0);
     const isPastEnd = startIndex >= program.itemCount;
-    // `silentItemCount` ends a loop in which nothing can be played.
-    const canLoop = program.shouldLoop() && outcome.silentItemCount < program.itemCount;
+    // `unplayableItemCount` ends a loop in which nothing can be played.
+    const canLoop = program.shouldLoop() && outcome.unplayableItemCount < program.itemCount;
     if (isPastEnd && !canLoop) return finishProgram();
 
     seekId += 1;
     const ownSeekId = seekId;
     const itemIndex = isPastEnd ? 0 : startIndex;
     // An item that is entered in the middle may still have playable steps before `afterPosition`.
-    if (afterPosition < 0) outcome.silentItemCount += 1;
+    if (afterPosition < 0) outcome.unplayableItemCount += 1;
     store.setState({ itemIndex, isSeeking: true });
     const item = await program.loadItem(itemIndex).catch(() => null);
     if (ownSeekId !== seekId) return;
@@ -134,7 +134,7 @@ export function createPlaybackQueue(audioPlayer) {
       controls?.unload();
       acquirePlayer();
       program = nextProgram;
-      outcome = { hasPlayed: false, hasMissingAudio: false, silentItemCount: 0 };
+      outcome = { hasPlayed: false, hasMissingAudio: false, unplayableItemCount: 0 };
       store.setState({ ...IDLE_STATE, status: 'playing', itemIndex });
       seekItem(itemIndex, { afterPosition: position - 1 });
     },

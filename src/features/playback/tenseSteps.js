@@ -1,5 +1,6 @@
 import { PERSONS } from '../../services/contentSchemas';
-import { getPronoun, hasPersonalSubject } from '../conjugation/persons';
+import { getSubjectPronoun } from '../conjugation/persons';
+import { formatTranslation } from '../conjugation/translations';
 import { CLIP_BY_PRONOUN, createSilenceStep } from './bundledClips';
 import { createFormClip, createNonfiniteClip, createSentenceClip } from './clips';
 
@@ -20,7 +21,7 @@ function createMetadata(verb, title, subtitle) {
 
 /** Returns the three slots that ask for `form`: infinitive, pronoun and time to answer. */
 function listPromptSlots(verb, form, { gapSeconds, language }) {
-  const pronoun = hasPersonalSubject(verb) ? getPronoun(form.person, form.tenseId) : null;
+  const pronoun = getSubjectPronoun(verb, form);
   const clip = createNonfiniteClip(verb, 'infinitive', language);
   const title = pronoun ? `${verb.infinitive}: ${pronoun}…` : verb.infinitive;
   const prompt = { form, clip, isPrompt: true, metadata: createMetadata(verb, title) };
@@ -33,7 +34,11 @@ function listPromptSlots(verb, form, { gapSeconds, language }) {
 
 /** Returns the two slots that say `clip`: the speech and the pause after it. */
 function listSpeechSlots(verb, clip, details, { gapSeconds, hasSubtitles }) {
-  const metadata = createMetadata(verb, clip.text, hasSubtitles ? clip.translation.text : null);
+  const metadata = createMetadata(
+    verb,
+    clip.text,
+    hasSubtitles ? formatTranslation(clip.translation) : null,
+  );
   const step = { ...details, clip, metadata, source: clip.source };
   const silenceStep = createSilenceStep(gapSeconds);
   return [step, silenceStep && { ...step, ...silenceStep }];
@@ -53,11 +58,13 @@ export function getEntryPosition({ position }) {
   return position - (position % SLOTS_PER_ENTRY);
 }
 
+export function listTenseForms(verb, tenseId, persons) {
+  return verb.forms.filter((form) => form.tenseId === tenseId && persons.includes(form.person));
+}
+
 /** Returns the queue steps of `verb` in one tense; none when it has no form for the persons. */
 export function listTenseSteps(verb, tenseId, options) {
-  const forms = verb.forms.filter(
-    (form) => form.tenseId === tenseId && options.persons.includes(form.person),
-  );
+  const forms = listTenseForms(verb, tenseId, options.persons);
   if (forms.length === 0) return [];
 
   const entries = forms.map((form) => ({

@@ -37,12 +37,12 @@ export async function planRound(
     }
   }
 
-  const hasRoom = () => questions.length < ROUND_SIZE;
+  const hasCapacity = () => questions.length < ROUND_SIZE;
   await addQuestions(buildQueue('due', queueSource));
-  if (hasRoom()) {
+  if (hasCapacity()) {
     await addQuestions(buildQueue('unscheduled', queueSource), countRemainingNewCards(scope));
   }
-  if (hasRoom() && hasExtraPractice) {
+  if (hasCapacity() && hasExtraPractice) {
     const extraEntries = buildQueue('extra', queueSource);
     await addQuestions(extraEntries.filter((entry) => !takenEntries.has(entry)));
     // Each pass adds one more person of every card.

@@ -13,7 +13,7 @@ import {
 
 const SWIPE_START_DISTANCE = 16;
 const SCROLL_START_DISTANCE = 12;
-const TURN_FRACTION = 0.25;
+const SWIPE_THRESHOLD_FRACTION = 0.25;
 const VELOCITY_SECONDS = 0.15;
 
 function Page({ index, position, isCurrent, children }) {
@@ -52,8 +52,11 @@ export function Deck({ index, pageCount, onIndexChange, renderPage }) {
       position.set(index - event.translationX / width);
     })
     .onEnd((event, hasSucceeded) => {
-      const travel = -(event.translationX + event.velocityX * VELOCITY_SECONDS) / width;
-      const step = hasSucceeded && Math.abs(travel) > TURN_FRACTION ? Math.sign(travel) : 0;
+      const projectedOffset = -(event.translationX + event.velocityX * VELOCITY_SECONDS) / width;
+      const step =
+        hasSucceeded && Math.abs(projectedOffset) > SWIPE_THRESHOLD_FRACTION
+          ? Math.sign(projectedOffset)
+          : 0;
       const nextIndex = Math.min(Math.max(index + step, 0), pageCount - 1);
       position.set(withTiming(nextIndex, { duration: TRANSITION_MS }));
       if (nextIndex !== index) scheduleOnRN(onIndexChange, nextIndex);

@@ -17,9 +17,9 @@ import { UsageNote } from '../../components/UsageNote';
 import { VerbLoadState } from '../../components/VerbLoadState';
 import { PRESET_IDS } from '../../features/conjugation/presets';
 import { buildTableSections } from '../../features/conjugation/tableSections';
-import { listMeanings } from '../../features/conjugation/translations';
-import { useStopClipsOnLeave } from '../../hooks/useClip';
+import { formatTranslation, translateVerb } from '../../features/conjugation/translations';
 import { useSelection } from '../../hooks/useSelection';
+import { useStopClipsOnLeave } from '../../hooks/useStopClipsOnLeave';
 import { useSetting, useStoreState } from '../../hooks/useStores';
 import { useSummary } from '../../hooks/useSummary';
 import { useVerb } from '../../hooks/useVerb';
@@ -111,7 +111,9 @@ export function ConjugationScreen({ navigation, route }) {
     <Screen
       isSpanish
       title={(verb ?? summary).infinitive}
-      subtitle={hideTranslations ? null : listMeanings(verb ?? summary, language)[0]}
+      subtitle={
+        hideTranslations ? null : formatTranslation(translateVerb(verb ?? summary, language, 1))
+      }
       actions={actions}
       headerContent={controls}
     >

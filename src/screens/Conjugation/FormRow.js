@@ -34,7 +34,12 @@ export function FormRow({ verb, form, label, isTenseLabel }) {
     .join(', ');
 
   return (
-    <SpeakableRow clip={clip} hint={hint} leading={hasLabelColumn && labelText}>
+    <SpeakableRow
+      clip={clip}
+      alternatives={form.alternatives}
+      hint={hint}
+      leading={hasLabelColumn && labelText}
+    >
       {!hasLabelColumn && labelText}
       <SpanishText
         testID="form-text"

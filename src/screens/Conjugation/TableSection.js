@@ -8,7 +8,12 @@ import { Pill } from '../../components/Pill';
 import { SentenceRow } from '../../components/SentenceRow';
 import { Text } from '../../components/Text';
 import { UsageNote } from '../../components/UsageNote';
-import { getPersonLabel, hasPersonalSubject } from '../../features/conjugation/persons';
+import {
+  getPersonLabel,
+  hasPersonalSubject,
+  isCommand,
+  THIRD_PERSONS,
+} from '../../features/conjugation/persons';
 import { selectActiveStep } from '../../features/playback/clipPlayer';
 import { createFormClip } from '../../features/playback/clips';
 import { useSetting, useStores, useStoreState } from '../../hooks/useStores';
@@ -47,15 +52,16 @@ export const TableSection = memo(function TableSection({ verb, section, tenses }
   const hideExamples = useSetting('hideExamples');
   const [isUsageShown, setIsUsageShown] = useState(false);
   const { tense, person } = section;
-  const title = tense ? getTenseName(tense, i18n.language) : getPersonLabel(person);
+  const personTitle = verb.kind === 'impersonal' ? verb.infinitive : getPersonLabel(person);
+  const title = tense ? getTenseName(tense, i18n.language) : personTitle;
 
   function getRowLabel(form) {
-    if (!tense)
-      return getTenseName(
-        tenses.find(({ id }) => id === form.tenseId),
-        i18n.language,
-      );
-    return hasPersonalSubject(verb) ? getPersonLabel(form.person, form.tenseId) : null;
+    if (tense) return hasPersonalSubject(verb) ? getPersonLabel(form.person, form.tenseId) : null;
+    const formTense = tenses.find(({ id }) => id === form.tenseId);
+    const tenseName = getTenseName(formTense, i18n.language);
+    // A third-person command is for usted or ustedes only, unlike the rest of its section.
+    const isFormalCommand = isCommand(form.tenseId) && THIRD_PERSONS.includes(person);
+    return isFormalCommand ? `${tenseName} · ${getPersonLabel(person, form.tenseId)}` : tenseName;
   }
 
   return (

@@ -7,6 +7,7 @@ import { CatalogueEmptyState } from '../../components/CatalogueEmptyState';
 import { Screen } from '../../components/Screen';
 import { updateCollectionSettings } from '../../features/collections/collectionRules';
 import { isSelectionValid } from '../../features/conjugation/presets';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOrganizerActions } from '../../hooks/useOrganizerActions';
 import { useStores, useStoreState, useUpdateSettings } from '../../hooks/useStores';
 import { SelectionGrid } from './SelectionGrid';
@@ -28,6 +29,8 @@ export function CustomPresetScreen({ navigation, route }) {
   });
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const isValid = isSelectionValid(selection);
+  const errorMessage = hasTriedToSave && !isValid && t('presets.invalidSelection');
+  useAnnouncement(errorMessage);
 
   async function saveSelection() {
     setHasTriedToSave(true);
@@ -43,14 +46,8 @@ export function CustomPresetScreen({ navigation, route }) {
 
   const footer = (
     <>
-      {hasTriedToSave && !isValid && (
-        <Banner
-          role="alert"
-          aria-live="polite"
-          tone="error"
-          icon="alert-circle-outline"
-          message={t('presets.invalidSelection')}
-        />
+      {errorMessage && (
+        <Banner role="alert" tone="error" icon="alert-circle-outline" message={errorMessage} />
       )}
       <Button label={t('common.save')} onPress={saveSelection} />
     </>

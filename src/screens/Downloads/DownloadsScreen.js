@@ -5,8 +5,10 @@ import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
+import { HeaderButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { VerbList } from '../../components/VerbList';
+import { cancelPendingDownloads } from '../../features/downloads/cancelPendingDownloads';
 import { isDownloaded, listJobs } from '../../features/downloads/jobRules';
 import { listReferencedVerbIds } from '../../features/organizer/sources';
 import { useDownloadSummary } from '../../hooks/useDownloadSummary';
@@ -23,7 +25,9 @@ export function DownloadsScreen({ navigation }) {
   const { downloads, notices, organizer } = useStores();
   const summary = useDownloadSummary();
   const failedIds = useJobIds(['failed']);
-  const verbIds = [...failedIds, ...useJobIds(['downloading', 'queued']), ...useJobIds(['done'])];
+  const pendingIds = useJobIds(['downloading', 'queued']);
+  const verbIds = [...failedIds, ...pendingIds, ...useJobIds(['done'])];
+  const [isCancellingAll, setIsCancellingAll] = useState(false);
   const [verbToRemove, setVerbToRemove] = useState(null);
 
   const openCard = useCallback((verbId) => navigation.navigate('Cards', { verbId }), [navigation]);
@@ -43,6 +47,15 @@ export function DownloadsScreen({ navigation }) {
     <Screen
       title={t('downloads.title')}
       subtitle={summary}
+      actions={
+        pendingIds.length > 1 && (
+          <HeaderButton
+            icon="close-box-multiple-outline"
+            label={t('downloads.cancelAll')}
+            onPress={() => setIsCancellingAll(true)}
+          />
+        )
+      }
       footer={
         failedIds.length > 0 && (
           <Button
@@ -68,6 +81,15 @@ export function DownloadsScreen({ navigation }) {
         >
           <Button label={t('home.openLibrary')} onPress={() => navigation.navigate('Library')} />
         </EmptyState>
+      )}
+      {isCancellingAll && (
+        <ConfirmSheet
+          title={t('downloads.cancelAllTitle')}
+          message={t('downloads.cancelAllMessage')}
+          confirmLabel={t('downloads.cancelAll')}
+          onConfirm={() => notices.reportFailure(cancelPendingDownloads(downloads))}
+          onClose={() => setIsCancellingAll(false)}
+        />
       )}
       {verbToRemove && (
         <ConfirmSheet

@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CatalogueEmptyState } from '../../components/CatalogueEmptyState';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -17,6 +16,7 @@ import {
   FILTERS,
   filterSummaries,
 } from '../../features/catalogue/catalogueRules';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useStores, useStoreState } from '../../hooks/useStores';
 import { useVerbSearch } from '../../hooks/useVerbSearch';
 import { removeDuplicates, toggleItem } from '../../utils/arrays';
@@ -27,22 +27,12 @@ import { SelectionBar } from './SelectionBar';
 /** `selectedIds` is null outside selection mode, which Android's back button leaves. */
 function useVerbSelection() {
   const [selectedIds, setSelectedIds] = useState(null);
-  const isSelecting = selectedIds !== null;
   const toggleVerb = useCallback(
     (verbId) => setSelectedIds((ids) => toggleItem(ids ?? [], verbId)),
     [],
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
-  );
+  useHardwareBack(selectedIds !== null, () => setSelectedIds(null));
 
   return { selectedIds, setSelectedIds, toggleVerb };
 }

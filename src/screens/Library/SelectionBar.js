@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AddToSheet } from '../../components/AddToSheet';
 import { Button } from '../../components/Button';
@@ -13,6 +13,11 @@ export function SelectionBar({ verbIds, onDone }) {
   const [isAdding, setIsAdding] = useState(false);
   const isEmpty = verbIds.length === 0;
 
+  function openAddToSheet() {
+    Keyboard.dismiss();
+    setIsAdding(true);
+  }
+
   async function downloadVerbs() {
     if (await notices.reportFailure(downloads.enqueue(verbIds))) onDone();
   }
@@ -24,7 +29,7 @@ export function SelectionBar({ verbIds, onDone }) {
         icon="playlist-plus"
         label={t('items.addTo')}
         disabled={isEmpty}
-        onPress={() => setIsAdding(true)}
+        onPress={openAddToSheet}
         style={styles.button}
       />
       <Button

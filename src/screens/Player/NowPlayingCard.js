@@ -11,6 +11,7 @@ import {
   hasPersonalSubject,
   isCommand,
 } from '../../features/conjugation/persons';
+import { listTenseForms } from '../../features/playback/tenseSteps';
 import { useSetting } from '../../hooks/useStores';
 import { useColors } from '../../theme/themes';
 import { TYPOGRAPHY } from '../../theme/tokens';
@@ -61,9 +62,7 @@ export function NowPlayingCard({ verb, step, session }) {
   const { height } = useWindowDimensions();
   const hasSubtitles = useSetting('subtitles');
   const { tenseId, options } = session;
-  const persons = verb.forms
-    .filter((form) => form.tenseId === tenseId && options.persons.includes(form.person))
-    .map((form) => form.person);
+  const persons = listTenseForms(verb, tenseId, options.persons).map((form) => form.person);
 
   return (
     <Card style={styles.card}>

@@ -5,7 +5,7 @@ import { HeaderButton, IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useStores } from '../../hooks/useStores';
-import { formatSpeed } from '../../i18n/labels';
+import { formatRepeatCount, formatSpeed } from '../../i18n/labels';
 import { useColors } from '../../theme/themes';
 import { RADIUS } from '../../theme/tokens';
 
@@ -87,7 +87,7 @@ export function PlayerControls({ isPlaying, options, onOpenOptions }) {
       <View style={styles.tiles}>
         <OptionTile
           label={t('player.repeat')}
-          value={`${options.repeatCount}×`}
+          value={formatRepeatCount(options.repeatCount)}
           onPress={onOpenOptions}
         />
         <OptionTile

@@ -90,7 +90,7 @@ function SessionScreen({ session }) {
       ) : (
         <PlayerEndState status={status} session={session} />
       )}
-      {areOptionsOpen && (
+      {isActive && areOptionsOpen && (
         <PlayerOptionsSheet session={session} onClose={() => setAreOptionsOpen(false)} />
       )}
     </Screen>

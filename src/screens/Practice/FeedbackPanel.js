@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
@@ -9,18 +9,19 @@ import { Icon } from '../../components/Icon';
 import { SpanishText } from '../../components/SpanishText';
 import { SpeakerButton } from '../../components/Speakable';
 import { Text } from '../../components/Text';
-import { TranslationText } from '../../components/Translation';
+import { UsageNote } from '../../components/UsageNote';
 import { getSpokenPronoun } from '../../features/conjugation/persons';
-import { translateText } from '../../features/conjugation/translations';
 import {
   findSpellingChange,
   listIrregularAndAccentRanges,
 } from '../../features/practice/formChanges';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSetting, useStores } from '../../hooks/useStores';
 import { useTenseName } from '../../hooks/useTenseName';
 import { getChangeLabel } from '../../i18n/labels';
 import { useColors } from '../../theme/themes';
 import { CONTENT_COLUMN, RADIUS, SCREEN_MARGIN } from '../../theme/tokens';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import {
   createQuestionClip,
   getSubjectLabel,
@@ -83,11 +84,11 @@ export function FeedbackPanel({ result, onContinue }) {
   const pronoun = getSpokenPronoun(verb, form);
   const shouldShowNote = verb.kind === 'gustar' && verdict !== 'correct' && !hideTranslations;
 
-  const announceResult = useEffectEvent(() => {
-    AccessibilityInfo.announceForAccessibility(verdictLabel);
+  useAnnouncement(verdictLabel);
+  const playAnswer = useEffectEvent(() => {
     if (clip.source !== null) clipPlayer.playClips([clip]);
   });
-  useEffect(() => announceResult(), []);
+  useEffect(() => playAnswer(), []);
 
   // The panel continues under the home bar, which `Screen` otherwise leaves free.
   const panelStyle = {
@@ -118,11 +119,11 @@ export function FeedbackPanel({ result, onContinue }) {
           </Text>
         )}
         <Explanation result={result} />
-        {shouldShowNote && (
-          <TranslationText translation={translateText(verb.note ?? {}, language)} />
-        )}
+        {shouldShowNote && <UsageNote note={verb.note} />}
       </ScrollView>
-      <Button label={t('practice.continue')} onPress={onContinue} style={styles.button} />
+      <DoubleTapGuard>
+        <Button label={t('practice.continue')} onPress={onContinue} style={styles.button} />
+      </DoubleTapGuard>
     </Entrance>
   );
 }

@@ -28,7 +28,7 @@ export function QuestionView({
 
   // The keyboard and the feedback take room from below, where the answer is. The row under the
   // accent keys may stay behind the keyboard, to keep more of the prompt in view.
-  function revealAnswer(measurement) {
+  function scrollToAnswer(measurement) {
     const { contentHeight, viewportHeight } = Object.assign(heightsRef.current, measurement);
     if (!isKeyboardOpen && !result) return;
     const hiddenHeight = result ? 0 : TOUCH_TARGET + CONTENT_GAP;
@@ -42,8 +42,8 @@ export function QuestionView({
         ref={scrollRef}
         style={styles.scroll}
         keyboardShouldPersistTaps="handled"
-        onLayout={(event) => revealAnswer({ viewportHeight: event.nativeEvent.layout.height })}
-        onContentSizeChange={(_width, contentHeight) => revealAnswer({ contentHeight })}
+        onLayout={(event) => scrollToAnswer({ viewportHeight: event.nativeEvent.layout.height })}
+        onContentSizeChange={(_width, contentHeight) => scrollToAnswer({ contentHeight })}
         contentContainerStyle={styles.content}
       >
         <Entrance>

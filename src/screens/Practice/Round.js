@@ -9,8 +9,9 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { gradeAnswer } from '../../features/practice/grading';
 import { addResult, removeListening } from '../../features/practice/roundRules';
-import { useStopClipsOnLeave } from '../../hooks/useClip';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useStopClipsOnLeave } from '../../hooks/useStopClipsOnLeave';
 import { useStores } from '../../hooks/useStores';
 import { SCREEN_MARGIN } from '../../theme/tokens';
 import { QuestionView } from './QuestionView';
@@ -47,6 +48,7 @@ export function Round({ questions, onRestart }) {
   const isFinished = round.results.length === round.questions.length;
 
   useStopClipsOnLeave(`${index}/${isStopped}`);
+  useHardwareBack(!isStopped && Boolean(question), stopRound);
   // The mini player is hidden during a round, so nothing could stop it.
   useEffect(() => tensePlayer.queue.pause(), [tensePlayer]);
 

@@ -9,7 +9,7 @@ import { HeaderButton } from '../../components/IconButton';
 import { Screen, ScreenContent } from '../../components/Screen';
 import { SpanishText } from '../../components/SpanishText';
 import { SpeakableRow } from '../../components/Speakable';
-import { formatPercent, StatTiles } from '../../components/StatTiles';
+import { StatTiles } from '../../components/StatTiles';
 import { Text } from '../../components/Text';
 import { createFormClip } from '../../features/playback/clips';
 import { summarizeResults } from '../../features/practice/roundRules';
@@ -17,6 +17,8 @@ import { getStreak } from '../../features/practice/statistics';
 import { useSetting, useStoreState } from '../../hooks/useStores';
 import { useTenseName } from '../../hooks/useTenseName';
 import { useToday } from '../../hooks/useToday';
+import { formatPercent } from '../../i18n/labels';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { getSubjectLabel } from './practiceLabels';
 import { SuggestedMoves } from './SuggestedMoves';
 
@@ -64,11 +66,13 @@ export function RoundSummary({ results, isFinished, onContinue }) {
   const footer = (
     <>
       <Button label={t('common.done')} onPress={() => navigation.goBack()} />
-      <Button
-        variant="secondary"
-        label={t(isFinished ? 'practice.anotherRound' : 'practice.resume')}
-        onPress={onContinue}
-      />
+      <DoubleTapGuard>
+        <Button
+          variant="secondary"
+          label={t(isFinished ? 'practice.anotherRound' : 'practice.resume')}
+          onPress={onContinue}
+        />
+      </DoubleTapGuard>
     </>
   );
 

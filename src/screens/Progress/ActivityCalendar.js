@@ -58,7 +58,7 @@ export function ActivityCalendar({ days, today }) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text role="heading" aria-live="polite" variant="heading" style={styles.month}>
+        <Text role="heading" variant="heading" style={styles.month}>
           {formatDate(firstDate, i18n.language, { month: 'long', year: 'numeric' })}
         </Text>
         <IconButton

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { EmojiImage } from '../../components/EmojiImage';
-import { formatPercent, StatTiles } from '../../components/StatTiles';
+import { StatTiles } from '../../components/StatTiles';
 import { Text } from '../../components/Text';
 import { getLongestStreak, getStreak, sumTotals } from '../../features/practice/statistics';
+import { formatPercent } from '../../i18n/labels';
 
 export function StreakCard({ history, today }) {
   const { t, i18n } = useTranslation();

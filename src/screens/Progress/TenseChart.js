@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
-import { formatPercent } from '../../components/StatTiles';
 import { Text } from '../../components/Text';
 import { listTenseTotals } from '../../features/practice/statistics';
 import { useStoreState } from '../../hooks/useStores';
-import { getTenseName } from '../../i18n/labels';
+import { formatPercent, getTenseName } from '../../i18n/labels';
 
 function getBarColor(accuracy) {
   if (accuracy >= 0.8) return 'successText';
