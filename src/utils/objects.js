@@ -7,3 +7,7 @@ export function omitKey(object, key) {
 export function mapValues(object, mapValue) {
   return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]));
 }
+
+export function isSameJson(first, second) {
+  return JSON.stringify(first) === JSON.stringify(second);
+}

@@ -12,6 +12,10 @@ export function stripAccents(text) {
     .replace(/[\u0300-\u036f]/g, '');
 }
 
+export function removeTilde(text) {
+  return text.replace(/ñ/g, 'n');
+}
+
 /** Splits `text` into `{ text, isHighlighted }` segments by sorted [start, end) `ranges`. */
 export function splitByRanges(text, ranges) {
   const segments = [];

@@ -10,6 +10,7 @@ import {
   setOffline,
 } from '../support/appDriver';
 import { advanceTime, launchSeededApp, pressControl } from '../support/renderApp';
+import { createGeneratedContent } from '../support/sampleContent';
 
 jest.useFakeTimers();
 
@@ -78,5 +79,15 @@ describe('Person mode', () => {
     await layOutTable();
 
     expect(screen.getByText('Imperative · usted')).toBeOnTheScreen();
+  });
+});
+
+describe('A large library', () => {
+  test('mounts only its first rows', async () => {
+    await launchSeededApp({}, { content: createGeneratedContent(150).content });
+
+    await openLibrary();
+
+    expect(listVerbRowIds()).toHaveLength(9);
   });
 });

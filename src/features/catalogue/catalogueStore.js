@@ -6,6 +6,7 @@ import { summarySchema, tenseListSchema } from '../../services/contentSchemas';
 import { AppError, getErrorCode } from '../../utils/AppError';
 import { indexBy, splitIntoChunks } from '../../utils/arrays';
 import { mapInBatches } from '../../utils/mapInBatches';
+import { isSameJson } from '../../utils/objects';
 import { findNewestDate } from './catalogueRules';
 import { buildSearchIndex } from './search';
 
@@ -27,8 +28,6 @@ function createSummaryState(summaries) {
   };
 }
 
-const isSameJson = (first, second) => JSON.stringify(first) === JSON.stringify(second);
-
 /**
  * Holds the cached verb summaries and tenses. A refresh adds and replaces them but never
  * removes one, so that no response can damage the cache.
@@ -37,7 +36,6 @@ export function createCatalogueStore({ records, contentClient }) {
   const store = createStore(() => ({
     ...createSummaryState([]),
     tenses: [],
-    isLoaded: false,
     isRefreshing: false,
     errorCode: null,
   }));
@@ -52,7 +50,7 @@ export function createCatalogueStore({ records, contentClient }) {
     const summaryState = createSummaryState(chunks.flat());
     const isComplete = status?.summaryCount === summaryState.summaries.length;
     fullFetchAt = isComplete ? status.fullFetchAt : 0;
-    store.setState({ ...summaryState, isLoaded: true });
+    store.setState(summaryState);
   }
 
   async function saveTenses(fetchedTenses) {

@@ -1,5 +1,5 @@
 import { mapInBatches } from '../../utils/mapInBatches';
-import { normalizeText, stripAccents } from '../../utils/text';
+import { normalizeText, removeTilde, stripAccents } from '../../utils/text';
 import { listMeanings } from '../conjugation/translations';
 
 // Subject pronouns, clitics and "no", which learners type before a form: "no te levantes".
@@ -15,8 +15,6 @@ function foldText(text) {
     .replace(/œ/g, 'oe')
     .replace(/’/g, "'");
 }
-
-const removeTilde = (text) => text.replace(/ñ/g, 'n');
 
 // Terms are joined as "|a|b|", so that one native substring search tests all of them.
 const joinTerms = (terms) => foldText(`|${terms.join('|')}|`);

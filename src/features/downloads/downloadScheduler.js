@@ -9,7 +9,7 @@ const MAX_ACTIVE_JOBS = 2;
  */
 export function createDownloadScheduler({ getJobs, canRun, runJob }) {
   const activeRuns = new Map();
-  const heldVerbIds = new Set();
+  const suspendedVerbIds = new Set();
   let retryTimer = null;
 
   function startJob(job) {
@@ -27,7 +27,7 @@ export function createDownloadScheduler({ getJobs, canRun, runJob }) {
 
     const nowMs = Date.now();
     const waitingJobs = listJobs(getJobs(), ['queued']).filter(
-      ({ verbId }) => !activeRuns.has(verbId) && !heldVerbIds.has(verbId),
+      ({ verbId }) => !activeRuns.has(verbId) && !suspendedVerbIds.has(verbId),
     );
     const dueJobs = waitingJobs.filter((job) => getWaitMs(job, nowMs) === 0);
     dueJobs.slice(0, MAX_ACTIVE_JOBS - activeRuns.size).forEach(startJob);
@@ -41,14 +41,14 @@ export function createDownloadScheduler({ getJobs, canRun, runJob }) {
 
     /** Aborts the verb's attempt, waits for it, and keeps it from restarting during `operation`. */
     async runWithJobStopped(verbId, operation) {
-      heldVerbIds.add(verbId);
+      suspendedVerbIds.add(verbId);
       try {
         const run = activeRuns.get(verbId);
         run?.controller.abort();
         await run?.completion;
         await operation();
       } finally {
-        heldVerbIds.delete(verbId);
+        suspendedVerbIds.delete(verbId);
         scheduleJobs();
       }
     },

@@ -1,4 +1,4 @@
-import { normalizeText, stripAccents } from '../../utils/text';
+import { normalizeText, removeTilde, stripAccents } from '../../utils/text';
 import {
   getPersonLabel,
   hasInanimateSubject,
@@ -19,7 +19,7 @@ export function normalizeAnswer(text) {
 
 // The tilde is on the accent keys too, so a missing one is the same kind of error.
 function stripDiacritics(text) {
-  return stripAccents(text).replace(/ñ/g, 'n');
+  return removeTilde(stripAccents(text));
 }
 
 /** Maps spellings that sound alike in Peninsular Spanish to one key: tuvo, tubo. */

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
+import { isSameJson } from '../../utils/objects';
 import { applyAnswer } from './answerRules';
 import { getLocalDate } from './localDates';
 import { planRound } from './planRound';
@@ -45,7 +46,7 @@ export function createPracticeStore({ records, settings, organizer, catalogue, v
     const record = getVerbRecord(store.getState().history, verb.id);
     const tenseIds = catalogue.getState().tenses.map((tense) => tense.id);
     const defectiveTenses = findDefectiveTenses(verb, tenseIds);
-    if (JSON.stringify(defectiveTenses) === JSON.stringify(record.defectiveTenses)) return;
+    if (isSameJson(defectiveTenses, record.defectiveTenses)) return;
     await saveRecords({ verbs: { ...record, defectiveTenses } });
   }
 
