@@ -2,6 +2,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { SUBJECT_PRONOUNS } from '../src/catalogue/spokenText.js';
 import { renderAppIcons } from '../src/images/renderAppIcons.js';
 import { drawEmoji, GRADIENTS, renderImage } from '../src/images/renderImage.js';
 import { encodeSilence } from '../src/speech/encodeMp3.js';
@@ -24,16 +25,7 @@ const ILLUSTRATIONS = {
 const EMOJI_NAMES = ['fire', 'sparkles'];
 const EMOJI_SIZE = 144;
 const SILENCE_SECONDS = [1, 2, 3, 4, 5];
-const PRONOUNS = {
-  yo: 'yo',
-  tu: 'tú',
-  el: 'él',
-  nosotros: 'nosotros',
-  vosotros: 'vosotros',
-  ellos: 'ellos',
-  usted: 'usted',
-  ustedes: 'ustedes',
-};
+const PRONOUNS = { ...SUBJECT_PRONOUNS, usted: 'usted', ustedes: 'ustedes' };
 
 async function writeAsset(relativePath, bytes) {
   const filePath = path.join(ASSETS_DIRECTORY, relativePath);

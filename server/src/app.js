@@ -5,17 +5,11 @@ import { loadContent } from './content/loadContent.js';
 import { createMediaLibrary } from './media/mediaLibrary.js';
 import { mediaRoutes } from './media/mediaRoutes.js';
 import { catalogueRoutes } from './routes/catalogueRoutes.js';
+import { allowAnyOrigin } from './routes/cors.js';
 import { handleError, handleNotFound } from './routes/errors.js';
-import { retainTickObject } from './retainTickObject.js';
 import { readSettings } from './settings.js';
 
 const SHUTDOWN_GRACE_MS = 5000;
-
-// The data is public, and a plain GET needs no preflight, so one header is all that CORS takes.
-function allowAnyOrigin(request, reply, done) {
-  reply.header('access-control-allow-origin', '*');
-  done();
-}
 
 async function createApp({ contentDirectory, mediaCacheDirectory, catalogueDate }) {
   const content = loadContent(contentDirectory);
@@ -49,7 +43,6 @@ async function closeApp(app) {
  * settings that `readSettings` returns; a `port` of 0 picks a free one.
  */
 export async function startServer(options = {}) {
-  retainTickObject();
   const settings = { ...readSettings({}), ...options };
   const app = await createApp(settings);
   try {

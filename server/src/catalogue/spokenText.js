@@ -1,6 +1,6 @@
 import { isCommandTense } from '../conjugation/grammar.js';
 
-const SUBJECT_PRONOUNS = {
+export const SUBJECT_PRONOUNS = {
   yo: 'yo',
   tu: 'tú',
   el: 'él',

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { encodeSilence } from '../speech/encodeMp3.js';
 import { getRecordingFileName, loadRecordings } from './recordings.js';
 import { createTemporaryDirectory, writeRecording } from './testSupport.js';

@@ -1,4 +1,3 @@
-import fastifyEtag from '@fastify/etag';
 import { z } from 'zod';
 import { buildSummary, buildTenses, buildVerb } from '../catalogue/buildCatalogue.js';
 import { createPublicationCalendar } from '../catalogue/publicationCalendar.js';
@@ -13,8 +12,6 @@ export async function catalogueRoutes(app, { content, mediaLibrary, catalogueDat
   const verbsById = new Map(verbs.map((verb) => [verb.id, verb]));
   const calendar = createPublicationCalendar(verbs, catalogueDate);
   const responseCache = createJsonResponseCache();
-
-  await app.register(fastifyEtag);
 
   app.get('/catalogue', (request, reply) => {
     const { success: isValid, data: since = '' } = sinceSchema.safeParse(request.query.since);

@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import { LRUCache } from 'lru-cache';
+import { CORS_HEADERS } from './cors.js';
 
 const MAX_CACHE_BYTES = 32 * 1024 * 1024;
 // The default quality, 11, takes seconds for the full catalogue.
@@ -18,9 +19,12 @@ const ENCODINGS = Object.keys(COMPRESSORS);
 
 async function buildResponse({ getValue, encoding }) {
   const json = Buffer.from(JSON.stringify(getValue()));
+  const body = encoding ? await COMPRESSORS[encoding](json) : json;
   return {
-    body: encoding ? await COMPRESSORS[encoding](json) : json,
+    body,
     headers: {
+      ...CORS_HEADERS,
+      'content-length': body.length,
       'content-type': 'application/json; charset=utf-8',
       'cache-control': 'no-cache',
       vary: 'accept-encoding',
@@ -29,6 +33,14 @@ async function buildResponse({ getValue, encoding }) {
       ...(encoding && { 'content-encoding': encoding }),
     },
   };
+}
+
+// The response is complete already, so it skips Fastify's per-request header and payload handling.
+function sendResponse(reply, { headers, body }) {
+  const isFresh = reply.request.headers['if-none-match']?.includes(headers.etag);
+  reply.hijack();
+  // Node sends no body with a 304 or in answer to HEAD.
+  reply.raw.writeHead(isFresh ? 304 : 200, headers).end(body);
 }
 
 /** Serialises, hashes and compresses each JSON response once, and then replays its bytes. */
@@ -46,15 +58,15 @@ export function createJsonResponseCache() {
     sendJson(reply, key, getValue) {
       const encoding = negotiate(reply.request.headers['accept-encoding'], ENCODINGS);
       const cacheKey = `${encoding} ${key}`;
-      const sendResponse = ({ headers, body }) => reply.headers(headers).send(body);
 
       const response = responses.get(cacheKey);
       if (response) {
-        sendResponse(response);
+        sendResponse(reply, response);
       } else {
-        responses
-          .fetch(cacheKey, { context: { getValue, encoding } })
-          .then(sendResponse, (error) => reply.send(error));
+        responses.fetch(cacheKey, { context: { getValue, encoding } }).then(
+          (builtResponse) => sendResponse(reply, builtResponse),
+          (error) => reply.send(error),
+        );
       }
     },
   };

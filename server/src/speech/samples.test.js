@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { SAMPLE_RATE } from './picoEngine.js';
 import { measurePeak, measureRms, normalizeLoudness, trimSilence } from './samples.js';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ListRow } from '../../components/ListRow';
 import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
@@ -24,9 +24,11 @@ export function LicencesScreen() {
       />
       {openEntry && (
         <Sheet title={openEntry.name} onClose={() => setOpenEntry(null)}>
-          <Text variant="caption" color="textSecondary" accessibilityLanguage="en" tabIndex={0}>
-            {licences.texts[openEntry.textIndex]}
-          </Text>
+          <View tabIndex={0} style={styles.licence}>
+            <Text variant="caption" color="textSecondary" accessibilityLanguage="en">
+              {licences.texts[openEntry.textIndex]}
+            </Text>
+          </View>
         </Sheet>
       )}
     </Screen>
@@ -34,5 +36,6 @@ export function LicencesScreen() {
 }
 
 const styles = StyleSheet.create({
+  licence: { paddingRight: 8 },
   list: { gap: 8 },
 });
