@@ -41,10 +41,15 @@ function MiniPlayerBar({ session }) {
         >
           {verb && <VerbImage verb={verb} size={40} />}
           <View style={styles.texts}>
-            <Text variant="bodyStrong" color="onPrimary" numberOfLines={3}>
+            <Text
+              variant="bodyStrong"
+              color="onPrimary"
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.3}
+            >
               {title}
             </Text>
-            <Text variant="caption" color="onPrimary" numberOfLines={1}>
+            <Text variant="caption" color="onPrimary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {tenseName}
             </Text>
           </View>

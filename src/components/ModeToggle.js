@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { CONJUGATION_MODES } from '../features/settings/settingsSchema';
 import { useSetting, useUpdateSettings } from '../hooks/useStores';
 import { SegmentedControl } from './SegmentedControl';
 
-/** Chooses whether conjugation tables are grouped by tense or by person. */
-export function ModeToggle({ style }) {
+const MIN_WIDTH = 160;
+
+/** Chooses whether tables are grouped by tense or by person. It fills a wrapping row. */
+export function ModeToggle() {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const updateSettings = useUpdateSettings();
   return (
     <SegmentedControl
@@ -17,7 +21,7 @@ export function ModeToggle({ style }) {
       }))}
       value={useSetting('conjugationMode')}
       onChange={(conjugationMode) => updateSettings({ conjugationMode })}
-      style={style}
+      style={{ flexGrow: 100, flexShrink: 1, flexBasis: MIN_WIDTH * fontScale }}
     />
   );
 }

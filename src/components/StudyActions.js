@@ -20,7 +20,7 @@ function StudyAction({ icon, label, isPrimary, onPress }) {
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.action, { backgroundColor }]}>
       <Icon name={icon} color={color} />
-      <Text variant="captionStrong" color={color} isCentered>
+      <Text variant="captionStrong" color={color} isCentered maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Touchable>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { translateVerb } from '../features/conjugation/translations';
 import { useSetting } from '../hooks/useStores';
@@ -9,6 +9,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { TranslationText } from './Translation';
 import { VerbImage } from './VerbImage';
+
+// Larger text needs the thumbnail's width, or its words would break.
+const MAX_FONT_SCALE_WITH_IMAGE = 1.4;
 
 /**
  * A verb in a list. `actions` are buttons beside the tappable part. With `isChecked` set to a
@@ -24,6 +27,7 @@ export function VerbRow({
 }) {
   const colors = useColors();
   const language = useSetting('translationLanguage');
+  const { fontScale } = useWindowDimensions();
   const isCheckbox = isChecked !== undefined;
   const borderColor = isChecked ? colors.primary : colors.outline;
   return (
@@ -35,7 +39,7 @@ export function VerbRow({
         style={[styles.main, actions && styles.mainBesideActions]}
         {...touchableProps}
       >
-        <VerbImage verb={verb} size={52} />
+        {fontScale <= MAX_FONT_SCALE_WITH_IMAGE && <VerbImage verb={verb} size={52} />}
         <View style={styles.texts}>
           <View style={styles.titleLine}>
             <Text variant="heading" isSpanish>

@@ -43,10 +43,10 @@ export function LanguagePickerScreen() {
                 }
                 style={[styles.language, { backgroundColor: colors.surface }]}
               >
-                <Text variant="heading" style={styles.languageName}>
-                  {LANGUAGE_NAMES[language]}
-                </Text>
-                {language === suggestedLanguage && <Pill label={t('languagePicker.suggested')} />}
+                <View style={styles.languageName}>
+                  <Text variant="heading">{LANGUAGE_NAMES[language]}</Text>
+                  {language === suggestedLanguage && <Pill label={t('languagePicker.suggested')} />}
+                </View>
                 <Icon name="chevron-right" />
               </Touchable>
             </Entrance>
@@ -70,5 +70,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     borderRadius: 18,
   },
-  languageName: { flex: 1 },
+  languageName: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+    paddingVertical: 8,
+  },
 });

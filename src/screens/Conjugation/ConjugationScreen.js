@@ -95,7 +95,7 @@ export function ConjugationScreen({ navigation, route }) {
   );
   const controls = (
     <View style={styles.controls}>
-      <ModeToggle style={styles.modeToggle} />
+      <ModeToggle />
       <TextButton
         label={t(`presets.names.${selection.presetId}`)}
         accessibilityHint={t('presets.title')}
@@ -145,9 +145,8 @@ export function ConjugationScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', gap: 8 },
-  modeToggle: { flex: 1 },
-  presetButton: { gap: 2, maxWidth: '50%' },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  presetButton: { gap: 2, flexGrow: 1 },
   table: { paddingTop: 12, paddingBottom: 64 },
   note: { marginBottom: 12 },
 });

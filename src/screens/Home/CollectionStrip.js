@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { ItemEditorSheet } from '../../components/ItemEditorSheet';
@@ -16,9 +16,12 @@ import { useColors } from '../../theme/themes';
 import { RADIUS, SCREEN_MARGIN } from '../../theme/tokens';
 import { getColorTone, getItemIcon } from '../../theme/tones';
 
+const MAX_TILE_WIDTH = 220;
+
 function CollectionTile({ collection, onPress }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const maxWidth = MAX_TILE_WIDTH * useWindowDimensions().fontScale;
   const tone = getColorTone(collection.color);
   const name = getItemName(t, collection);
   const count = collection.verbIds.length;
@@ -26,7 +29,7 @@ function CollectionTile({ collection, onPress }) {
     <Touchable
       aria-label={`${name}, ${t('items.verbCount', { count })}`}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: colors[`${tone}Background`] }]}
+      style={[styles.tile, { maxWidth, backgroundColor: colors[`${tone}Background`] }]}
     >
       <Text variant="captionStrong" color={`${tone}Text`} numberOfLines={3}>
         {name}
@@ -95,7 +98,6 @@ const styles = StyleSheet.create({
   stripContent: { paddingHorizontal: SCREEN_MARGIN, gap: 8 },
   tile: {
     minWidth: 94,
-    maxWidth: 220,
     // The name comes first for screen readers, and stands under the count.
     flexDirection: 'column-reverse',
     justifyContent: 'flex-end',

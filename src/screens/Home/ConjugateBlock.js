@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -16,8 +16,6 @@ import { VerbImage } from '../../components/VerbImage';
 import { translateVerb } from '../../features/conjugation/translations';
 import { useSetting, useStores, useStoreState, useUpdateSettings } from '../../hooks/useStores';
 import { useSummary } from '../../hooks/useSummary';
-
-const MODE_TOGGLE_WIDTH = 160;
 
 /** Returns the chosen verb while it is among the learner's, and otherwise their first one. */
 function useHomeVerbId() {
@@ -55,7 +53,6 @@ function ChosenVerb({ verbId }) {
 export function ConjugateBlock() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
   const rowStyle = useRowStyle();
   const updateSettings = useUpdateSettings();
   const verbId = useHomeVerbId();
@@ -83,7 +80,7 @@ export function ConjugateBlock() {
         onEditCustom={() => navigation.navigate('CustomPreset', { settingName: 'homePresetId' })}
       />
       <View style={styles.startRow}>
-        <ModeToggle style={[styles.modeToggle, { flexBasis: MODE_TOGGLE_WIDTH * fontScale }]} />
+        <ModeToggle />
         <Button
           label={t('home.start')}
           trailingIcon="arrow-right"
@@ -106,6 +103,5 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   startRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  modeToggle: { flexGrow: 100, flexShrink: 1 },
   startButton: { flexGrow: 1 },
 });

@@ -59,7 +59,7 @@ function SpokenText({ verb, step }) {
 }
 
 export function NowPlayingCard({ verb, step, session }) {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const hasSubtitles = useSetting('subtitles');
   const { tenseId, options } = session;
   const persons = listTenseForms(verb, tenseId, options.persons).map((form) => form.person);
@@ -68,7 +68,7 @@ export function NowPlayingCard({ verb, step, session }) {
     <Card style={styles.card}>
       <VerbImage
         verb={verb}
-        size={height < MIN_HEIGHT_FOR_PICTURE ? 72 : undefined}
+        size={height / fontScale < MIN_HEIGHT_FOR_PICTURE ? 72 : undefined}
         style={styles.image}
       />
       <Text variant="label" color="textSecondary" isCentered isSpanish style={styles.infinitive}>
