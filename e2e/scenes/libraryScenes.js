@@ -68,6 +68,15 @@ export const LIBRARY_SCENES = {
     prepare: steps.setOffline,
     steps: [steps.openDownloads, steps.waitForMessage('downloads.waitingForNetwork')],
   },
+  'downloads-stop-sheet': {
+    records: { ...createJobRecord('ser'), ...createJobRecord('estar') },
+    prepare: steps.setOffline,
+    steps: [
+      steps.openDownloads,
+      steps.tapButton('downloads.cancelAll'),
+      steps.waitForRole('dialog'),
+    ],
+  },
   'downloads-remove-sheet': {
     steps: [
       steps.openDownloads,

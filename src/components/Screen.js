@@ -16,7 +16,9 @@ import { Text } from './Text';
 const LONG_TITLE_LENGTH = 20;
 
 /** The `contentContainerStyle` of a screen's list. */
-export const LIST_CONTENT_STYLE = { ...CONTENT_COLUMN, padding: SCREEN_MARGIN, flexGrow: 1 };
+export const LIST_CONTENT_STYLE = StyleSheet.create({
+  content: { ...CONTENT_COLUMN, padding: SCREEN_MARGIN, flexGrow: 1 },
+}).content;
 
 export function BackButton({ icon = 'arrow-left' }) {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { Text, TextRun } from './Text';
 const LETTER_WIDTH_EM = 0.66;
 const CARD_INSET = 4 * SCREEN_MARGIN;
 const LONG_TEXT_LENGTH = 16;
-const LONG_TEXT_FONT_SIZE = 30;
+const LONG_TEXT_FONT_SIZE = 26;
 
 /** Spanish `text` with its `ranges`, such as irregular letters, in the accent colour. */
 export function SpanishText({ text, ranges = [], variant = 'bodyStrong', prefix, ...props }) {

@@ -33,7 +33,7 @@ function FormCell({ verb, form }) {
   );
 }
 
-/** One tense, singular beside plural, or in one column when a form would not fit. */
+/** One tense, singular beside plural, or in one column when a form or “Audio unavailable” would not fit. */
 export function TenseGrid({ verb, tenseId }) {
   const colors = useColors();
   const { width, fontScale } = useWindowDimensions();
@@ -44,7 +44,9 @@ export function TenseGrid({ verb, tenseId }) {
   const words = forms.flatMap((form) => form.text.split(' '));
   const wordWidth = Math.max(...words.map((word) => word.length)) * LETTER_WIDTH * fontScale;
   const hasTwoColumns =
-    forms.length > 1 && 2 * wordWidth + TWO_COLUMN_INSET <= Math.min(width, MAX_CONTENT_WIDTH);
+    forms.length > 1 &&
+    forms.every((form) => form.audioUri) &&
+    2 * wordWidth + TWO_COLUMN_INSET <= Math.min(width, MAX_CONTENT_WIDTH);
   const rowCount = hasTwoColumns ? Math.ceil(forms.length / 2) : forms.length;
   const rows = forms
     .slice(0, rowCount)

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -14,10 +14,14 @@ import { RADIUS } from '../../theme/tokens';
 import { getColorTone, getItemIcon } from '../../theme/tones';
 
 const MARKS = ['hard', 'new', 'easy'];
+// In a narrower window the icon stands above the name.
+const MIN_WIDTH_FOR_ROW = 360;
 
 export function MarkButtons({ verbId }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const flexDirection = width / fontScale >= MIN_WIDTH_FOR_ROW ? 'row' : 'column';
   const verb = useSummary(verbId);
   const { markVerb } = useOrganizerActions();
   const currentMark = useStoreState('organizer', (state) => findMark(state, verbId));
@@ -36,10 +40,10 @@ export function MarkButtons({ verbId }) {
             aria-label={getItemName(t, collection)}
             aria-checked={mark === currentMark}
             onPress={() => markVerb(verb, mark)}
-            style={[styles.button, { backgroundColor, borderColor }]}
+            style={[styles.button, { flexDirection, backgroundColor, borderColor }]}
           >
             <Icon name={getItemIcon('collections', collection)} size={18} color={`${tone}Text`} />
-            <Text variant="bodyStrong" color={`${tone}Text`} maxFontSizeMultiplier={1.3}>
+            <Text variant="bodyStrong" color={`${tone}Text`} maxFontSizeMultiplier={1.2}>
               {getItemName(t, collection)}
             </Text>
           </Touchable>
@@ -53,10 +57,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
   button: {
     flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     columnGap: 4,
     minHeight: 52,
     borderRadius: RADIUS.button,

@@ -66,16 +66,18 @@ export function NowPlayingCard({ verb, step, session }) {
 
   return (
     <Card style={styles.card}>
-      <VerbImage
-        verb={verb}
-        size={height / fontScale < MIN_HEIGHT_FOR_PICTURE ? 72 : undefined}
-        style={styles.image}
-      />
-      <Text variant="label" color="textSecondary" isCentered isSpanish style={styles.infinitive}>
-        {verb.infinitive}
-      </Text>
-      <View testID="now-playing" style={styles.spokenText}>
-        <SpokenText verb={verb} step={step} />
+      {height / fontScale < MIN_HEIGHT_FOR_PICTURE ? (
+        <VerbImage verb={verb} size={64} style={styles.thumbnail} />
+      ) : (
+        <VerbImage verb={verb} style={styles.picture} />
+      )}
+      <View style={styles.spokenText}>
+        <Text variant="label" color="textSecondary" isCentered isSpanish>
+          {verb.infinitive}
+        </Text>
+        <View testID="now-playing">
+          <SpokenText verb={verb} step={step} />
+        </View>
       </View>
       {hasSubtitles && <TranslationPill testID="subtitle" translation={step.clip.translation} />}
       {hasPersonalSubject(verb) && (
@@ -87,9 +89,9 @@ export function NowPlayingCard({ verb, step, session }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  image: { alignSelf: 'center' },
-  infinitive: { marginTop: 8 },
-  spokenText: { flexGrow: 1, minHeight: 64, justifyContent: 'center' },
+  thumbnail: { alignSelf: 'center' },
+  picture: { aspectRatio: 1.5 },
+  spokenText: { flexGrow: 1, minHeight: 88, justifyContent: 'center', gap: 4 },
   pronoun: { fontFamily: TYPOGRAPHY.body.fontFamily, fontSize: TYPOGRAPHY.title.fontSize },
   persons: {
     flexDirection: 'row',
