@@ -1,9 +1,7 @@
-import path from 'node:path';
 import Fastify from 'fastify';
 import { createMediaResolver } from './catalogue/mediaResolver.js';
-import { loadContent } from './content/loadContent.js';
-import { createMediaLibrary } from './media/mediaLibrary.js';
 import { mediaRoutes } from './media/mediaRoutes.js';
+import { openContent } from './openContent.js';
 import { catalogueRoutes } from './routes/catalogueRoutes.js';
 import { allowAnyOrigin } from './routes/cors.js';
 import { handleError, handleNotFound } from './routes/errors.js';
@@ -11,12 +9,8 @@ import { readSettings } from './settings.js';
 
 const SHUTDOWN_GRACE_MS = 5000;
 
-async function createApp({ contentDirectory, mediaCacheDirectory, catalogueDate }) {
-  const content = loadContent(contentDirectory);
-  const mediaLibrary = await createMediaLibrary({
-    cacheDirectory: mediaCacheDirectory,
-    recordingsDirectory: path.join(contentDirectory, 'recordings'),
-  });
+async function createApp(settings) {
+  const { content, mediaLibrary } = await openContent(settings);
 
   // Fastify's logger stays off: it slows every request, and only server errors are logged.
   const app = Fastify({ frameworkErrors: handleError });
@@ -25,7 +19,7 @@ async function createApp({ contentDirectory, mediaCacheDirectory, catalogueDate 
   app.addHook('onClose', () => mediaLibrary.close());
   app.addHook('onRequest', allowAnyOrigin);
 
-  app.register(catalogueRoutes, { content, mediaLibrary, catalogueDate });
+  app.register(catalogueRoutes, { content, mediaLibrary, catalogueDate: settings.catalogueDate });
   app.register(mediaRoutes, { mediaLibrary: createMediaResolver(content.verbs, mediaLibrary) });
   app.get('/health', () => ({ status: 'ok' }));
   return app;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { sortItems } from '../features/organizer/itemRules';
+import { hasAllVerbs, sortItems } from '../features/organizer/itemRules';
 import { useOrganizerActions } from '../hooks/useOrganizerActions';
 import { useStoreState } from '../hooks/useStores';
 import { getItemName } from '../i18n/labels';
@@ -22,18 +22,15 @@ function KindSection({ kind, verbIds, onCreate }) {
       <Text role="heading" variant="label" color="textSecondary">
         {t(`items.${kind}.title`)}
       </Text>
-      {sortItems(items).map((item) => {
-        const hasAll = verbIds.every((verbId) => item.verbIds.includes(verbId));
-        return (
-          <CheckRow
-            key={item.id}
-            title={getItemName(t, item)}
-            leading={<ItemIcon kind={kind} item={item} />}
-            isChecked={hasAll}
-            onPress={() => toggleVerbs(kind, item.id, verbIds)}
-          />
-        );
-      })}
+      {sortItems(items).map((item) => (
+        <CheckRow
+          key={item.id}
+          title={getItemName(t, item)}
+          leading={<ItemIcon kind={kind} item={item} />}
+          isChecked={hasAllVerbs(item, verbIds)}
+          onPress={() => toggleVerbs(kind, item.id, verbIds)}
+        />
+      ))}
       <ListRow icon="plus" title={t(`items.${kind}.create`)} trailing={null} onPress={onCreate} />
     </>
   );

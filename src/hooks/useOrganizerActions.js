@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addToCollection, findMark } from '../features/collections/collectionRules';
-import { appendVerbs, deleteItem, removeVerb } from '../features/organizer/itemRules';
+import { appendVerbs, deleteItem, hasAllVerbs, removeVerb } from '../features/organizer/itemRules';
 import { restoreItem, restoreMark, restoreVerb } from '../features/organizer/membershipRules';
 import { useStores } from './useStores';
 
@@ -38,7 +38,7 @@ function createOrganizerActions({ notices, organizer }, t) {
     /** Takes `verbIds` out of a collection or playlist that holds them all, and else adds them. */
     toggleVerbs(kind, id, verbIds) {
       const item = organizer.getState()[kind][id];
-      if (verbIds.every((verbId) => item.verbIds.includes(verbId))) {
+      if (hasAllVerbs(item, verbIds)) {
         applyChange((state) =>
           verbIds.reduce((nextState, verbId) => removeVerb(nextState, kind, id, verbId), state),
         );

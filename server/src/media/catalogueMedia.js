@@ -1,7 +1,5 @@
-import path from 'node:path';
 import { buildCatalogue } from '../catalogue/buildCatalogue.js';
-import { loadContent } from '../content/loadContent.js';
-import { createMediaLibrary } from './mediaLibrary.js';
+import { openContent } from '../openContent.js';
 
 function listAudioUrls({ audioUrls, forms, examples, phrases }) {
   return [
@@ -14,12 +12,8 @@ function listAudioUrls({ audioUrls, forms, examples, phrases }) {
  * Lists the media URLs of every verb, scheduled ones included, most frequent verb first.
  * The caller closes `mediaLibrary`.
  */
-export async function loadCatalogueMedia({ contentDirectory, mediaCacheDirectory }) {
-  const content = loadContent(contentDirectory);
-  const mediaLibrary = await createMediaLibrary({
-    cacheDirectory: mediaCacheDirectory,
-    recordingsDirectory: path.join(contentDirectory, 'recordings'),
-  });
+export async function loadCatalogueMedia(settings) {
+  const { content, mediaLibrary } = await openContent(settings);
   const verbs = buildCatalogue(content, mediaLibrary).verbs.map((verb) => ({
     id: verb.id,
     imageUrl: verb.imageUrl,

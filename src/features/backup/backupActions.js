@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 
 import { AppError } from '../../utils/AppError';
 import { markNewIfUnmarked } from '../collections/collectionRules';
-import { JOB_STATES, listJobs } from '../downloads/jobRules';
+import { JOB_STATES, listJobVerbIds } from '../downloads/jobRules';
 import { PRACTICE_RECORD_KINDS } from '../practice/practiceRecords';
 import { SETTINGS_KEY } from '../settings/settingsStore';
 import { MAX_BACKUP_BYTES, parseBackup, serializeBackup } from './backupFile';
@@ -18,7 +18,7 @@ export async function exportBackup({ downloads, organizer, records, services, se
     exportedAtMs: now.toMillis(),
     settings: settings.getState(),
     organizerState: organizer.getState(),
-    verbIds: listJobs(downloads.getState().jobs, JOB_STATES).map((job) => job.verbId),
+    verbIds: listJobVerbIds(downloads.getState().jobs, JOB_STATES),
     practice,
   });
   await services.documentExchange.shareJsonFile(`verbena-backup-${now.toISODate()}.json`, text);

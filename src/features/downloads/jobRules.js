@@ -88,6 +88,10 @@ export function listJobs(jobsByVerbId, states) {
     .sort(comparePositions);
 }
 
+export function listJobVerbIds(jobsByVerbId, states) {
+  return listJobs(jobsByVerbId, states).map((job) => job.verbId);
+}
+
 export function listDownloadedVerbIds(jobsByVerbId) {
   return Object.values(jobsByVerbId)
     .filter(isDownloaded)

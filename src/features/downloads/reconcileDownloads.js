@@ -1,5 +1,5 @@
 import { listReferencedVerbIds } from '../organizer/sources';
-import { listJobs } from './jobRules';
+import { listJobVerbIds } from './jobRules';
 
 /** Brings jobs, stored text and files back into agreement after a kill or a device restore. */
 export async function reconcileDownloads({ downloads, organizer, verbs, fileStore }) {
@@ -8,7 +8,7 @@ export async function reconcileDownloads({ downloads, organizer, verbs, fileStor
   await downloads.enqueueMissing(listReferencedVerbIds(organizer.getState()));
 
   // Listed before the files, so that a download that finishes meanwhile is not taken as damaged.
-  const finishedIds = listJobs(downloads.getState().jobs, ['done']).map((job) => job.verbId);
+  const finishedIds = listJobVerbIds(downloads.getState().jobs, ['done']);
   const idsWithFiles = new Set(await fileStore.listDirectories());
   const idsWithText = new Set(verbs.listStoredVerbIds());
   await downloads.removeOrphans([...idsWithFiles]);

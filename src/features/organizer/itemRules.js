@@ -80,6 +80,10 @@ export function deleteItem(state, kind, id) {
   return removeDanglingReferences({ ...state, [kind]: omitKey(state[kind], id) });
 }
 
+export function hasAllVerbs(item, verbIds) {
+  return verbIds.every((verbId) => item.verbIds.includes(verbId));
+}
+
 export function appendVerbs(state, kind, id, verbIds) {
   const currentIds = getItem(state, kind, id).verbIds;
   return updateItem(state, kind, id, { verbIds: removeDuplicates([...currentIds, ...verbIds]) });

@@ -17,9 +17,13 @@ export function findSourceItem(state, source) {
   return state[source.kind]?.[source.id];
 }
 
-/** Returns the collection whose settings apply to `source`, if it is one. */
+/** Returns the id of the collection whose settings apply to `source`, if it is one. */
+export function getSourceCollectionId(source) {
+  return source?.kind === 'collections' ? source.id : undefined;
+}
+
 export function findSourceCollection(state, source) {
-  return source?.kind === 'collections' ? findSourceItem(state, source) : undefined;
+  return getSourceCollectionId(source) && findSourceItem(state, source);
 }
 
 /** Returns the verbs of a collection or playlist, or the union of a group's members. */

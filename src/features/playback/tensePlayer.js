@@ -107,7 +107,7 @@ export function createTensePlayer({ audioPlayer, records, settings, verbs, notic
       store.setState({ session });
     },
 
-    start({ tenseId, source, verbIds, persons, isHandsFree = false }) {
+    start({ tenseId, source, verbIds, persons }) {
       const { repeatCount, gapSeconds, speed } = settings.getState();
       const options = {
         persons,
@@ -117,7 +117,7 @@ export function createTensePlayer({ audioPlayer, records, settings, verbs, notic
         isLooping: false,
         isShuffled: false,
         includesExample: false,
-        isHandsFree,
+        isHandsFree: false,
       };
       const session = { tenseId, source, sourceVerbIds: verbIds, queuedVerbIds: verbIds, options };
       playSession(session, START_POSITION);

@@ -34,9 +34,10 @@ async function startPlayer({ verbIds = VERB_IDS, settings, switches, ...options 
   await startSession({ verbIds, ...options });
 }
 
-async function startSession(options) {
+async function startSession({ isHandsFree, ...options }) {
   const defaults = { tenseId: 'present', source: ALL_VERBS_SOURCE, persons: ['yo'] };
   stores.tensePlayer.start({ ...defaults, ...options });
+  if (isHandsFree) stores.tensePlayer.updateOptions({ isHandsFree });
   await flushPromises();
 }
 

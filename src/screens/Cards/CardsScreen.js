@@ -11,7 +11,7 @@ import { HeaderButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
-import { listItemVerbIds } from '../../features/organizer/sources';
+import { getSourceCollectionId, listItemVerbIds } from '../../features/organizer/sources';
 import { CARD_SIZES } from '../../features/settings/settingsSchema';
 import { useIsDownloaded } from '../../hooks/useIsDownloaded';
 import { useStopClipsOnLeave } from '../../hooks/useStopClipsOnLeave';
@@ -81,7 +81,7 @@ export function CardsScreen({ navigation, route }) {
 
   const { verbIds, index, passCount } = deck;
   const verbId = verbIds[index];
-  const collectionId = source?.kind === 'collections' ? source.id : undefined;
+  const collectionId = getSourceCollectionId(source);
   useStopClipsOnLeave(verbId);
 
   const closeSheet = () => setOpenSheet(null);

@@ -9,14 +9,14 @@ import { HeaderButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { VerbList } from '../../components/VerbList';
 import { cancelPendingDownloads } from '../../features/downloads/cancelPendingDownloads';
-import { isDownloaded, listJobs } from '../../features/downloads/jobRules';
+import { isDownloaded, listJobVerbIds } from '../../features/downloads/jobRules';
 import { listReferencedVerbIds } from '../../features/organizer/sources';
 import { useDownloadSummary } from '../../hooks/useDownloadSummary';
 import { useStores, useStoreState } from '../../hooks/useStores';
 import { JobRow } from './JobRow';
 
 function useJobIds(states) {
-  const selectIds = ({ jobs }) => listJobs(jobs, states).map((job) => job.verbId);
+  const selectIds = ({ jobs }) => listJobVerbIds(jobs, states);
   return useStoreState('downloads', useShallow(selectIds));
 }
 

@@ -1,6 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { ALL_VERBS_SOURCE, listDownloadedSourceVerbIds } from '../../features/organizer/sources';
+import {
+  ALL_VERBS_SOURCE,
+  getSourceCollectionId,
+  listDownloadedSourceVerbIds,
+} from '../../features/organizer/sources';
 import { useSelection } from '../../hooks/useSelection';
 import { useStores, useStoreState } from '../../hooks/useStores';
 import { getErrorCode } from '../../utils/AppError';
@@ -11,7 +15,7 @@ import { getErrorCode } from '../../utils/AppError';
  */
 export function usePlannedQuestions({ source = ALL_VERBS_SOURCE, hasExtraPractice, ...request }) {
   const { downloads, organizer, practice } = useStores();
-  const collectionId = source.kind === 'collections' ? source.id : request.collectionId;
+  const collectionId = getSourceCollectionId(source) ?? request.collectionId;
   const selection = useSelection({ presetId: request.presetId, collectionId });
   const isHistoryLoaded = useStoreState('practice', (state) => state.isLoaded);
   const areJobsLoaded = useStoreState('downloads', (state) => state.isLoaded);
